@@ -7,7 +7,7 @@ import type { FlagScenarioName } from './scenarios/flags';
 import type { TrafficEntry } from './traffic';
 
 /** 4.8 stands for every API below Belfry's minimum. */
-export type SchemaVersion = ApiVersion | '4.8';
+export type SchemaVersion = ApiVersion | '4.8' | '4.37.19';
 
 export type RecordedQuery = {
   time: number;
@@ -71,10 +71,14 @@ export function readCached(
 }
 
 export function getSchemaVersion({ state, flags }: Runtime): SchemaVersion {
-  return flags.has('old-api') ? '4.8' : state.apiVersion;
+  if (flags.has('old-api')) {
+    return '4.8';
+  }
+  return flags.has('latest-api') && state.apiVersion === '4.37' ? '4.37.19' : state.apiVersion;
 }
 
 const RELEASES = {
+  '4.37.19': { api: '4.37.19', unraid: '7.3.2' },
   '4.37': { api: '4.37.2', unraid: '7.3.0' },
   '4.25': { api: '4.25.3', unraid: '7.2.0' },
   '4.8': { api: '4.8.0', unraid: '7.0.1' },

@@ -39,7 +39,7 @@ describe('access', () => {
 
   test.each([
     [[], '{ __schema { queryType { name } } }', 'INTROSPECTION_DISABLED'],
-    [['no-introspection'], TYPE_PROBE, 'INTROSPECTION_DISABLED'],
+    [['latest-api'], TYPE_PROBE, 'INTROSPECTION_DISABLED'],
     [['other-api-version'], '{ metrics { network { name } } }', 'GRAPHQL_VALIDATION_FAILED'],
     [['old-api'], '{ info { versions { core { unraid } } } }', 'GRAPHQL_VALIDATION_FAILED'],
   ])('with scenarios %j, %s is a 400', async (scenarioNames, query, code) => {
@@ -84,6 +84,15 @@ describe('reads', () => {
       expect(data.vars).toEqual({ mdNumDisabled, mdNumMissing });
     },
   );
+
+  test('on 4.37.19, Docker off and an absent UPS leave the rest of the data', async () => {
+    const nas = await startTestNas({}, 'latest-api', 'docker-off');
+    const { data } = await runQuery(
+      nas,
+      '{ online docker { containers { id } } upsDevices { id } }',
+    );
+    expect(data).toEqual({ online: true, docker: null, upsDevices: [] });
+  });
 
   test('4.25 caches containers for 60 s', async () => {
     const nas = await startTestNas({ apiVersion: '4.25' });

@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { GraphQLError } from 'graphql';
 import { ADMIN_KEY, BELFRY_KEY, NO_ARRAY_KEY, SCOPED_KEY, VIEWER_KEY } from 'dev/nas/keys';
-import type { Runtime } from 'dev/nas/runtime';
+import { getSchemaVersion, type Runtime } from 'dev/nas/runtime';
 
 export type RequestContext = {
   runtime: Runtime;
@@ -14,7 +14,7 @@ type Action = 'READ_ANY' | 'UPDATE_ANY';
 type Permission = { resource: string; actions: Action[] };
 type Account = { name: string; roles: string[]; permissions: Permission[] };
 
-/** The resource that a query or subscription root reads. The UPS roots need none. */
+/** The resource that a query or subscription root reads. An unlisted root needs only a key. */
 const READ_RESOURCES: Record<string, string> = {
   array: 'ARRAY',
   arraySubscription: 'ARRAY',
@@ -116,7 +116,9 @@ function requirePermission(context: RequestContext, action: Action, resource?: s
 }
 
 export function authorizeField(context: RequestContext, typeName: string, fieldName: string): void {
-  if (typeName === 'Query' || typeName === 'Subscription') {
+  if (fieldName === 'upsDevices' && getSchemaVersion(context.runtime) === '4.37.19') {
+    requirePermission(context, 'READ_ANY', 'CONFIG');
+  } else if (typeName === 'Query' || typeName === 'Subscription') {
     requirePermission(context, 'READ_ANY', READ_RESOURCES[fieldName]);
   } else if (typeName === 'Mutation' || typeName in UPDATE_RESOURCES) {
     requirePermission(context, 'UPDATE_ANY', UPDATE_RESOURCES[typeName]);

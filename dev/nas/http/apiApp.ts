@@ -60,11 +60,12 @@ function delayAndIntercept(runtime: Runtime, endpoint: Endpoint): RequestHandler
   };
 }
 
-function answerWithoutExecuting({ flags }: Runtime): RequestHandler {
+function answerWithoutExecuting(runtime: Runtime): RequestHandler {
+  const { flags } = runtime;
   return (request, response, next) => {
-    const refusedFieldPattern = flags.has('no-introspection')
-      ? /\b__(schema|type)\b/
-      : /\b__schema\b/;
+    // `__type` is refused from 4.37.8.
+    const refusedFieldPattern =
+      getSchemaVersion(runtime) === '4.37.19' ? /\b__(schema|type)\b/ : /\b__schema\b/;
     if (flags.has('truncated-reply')) {
       response.type('json').send(UNFINISHED_JSON);
     } else if (flags.has('html-reply')) {

@@ -2,7 +2,8 @@
 export const FLAG_DESCRIPTIONS = {
   'old-api': 'The API is 4.8, below the minimum of 4.21',
   'cors-api': 'The API is below 4.2 and answers only with its CORS message',
-  'no-introspection': 'The API refuses __type as well as __schema, as it does from 4.37.8',
+  'latest-api':
+    'API 4.37 becomes 4.37.19: __type is refused, docker and vms are nullable, no UPS is []',
   'revoked-key': 'The API refuses every key with a 200 and UNAUTHENTICATED',
   'proxy-401': 'A proxy answers 401 to every request that carries a key',
   'proxy-403': 'A proxy answers 403 to every request that carries a key',

@@ -1,7 +1,11 @@
-import type { Runtime } from 'dev/nas/runtime';
+import { getSchemaVersion, type Runtime } from 'dev/nas/runtime';
 
 /** Every default here is a value that the real API invents for an absent reading. */
-export function resolveUpsDevices({ state: { ups, apiVersion } }: Runtime) {
+export function resolveUpsDevices(runtime: Runtime) {
+  const { ups, apiVersion } = runtime.state;
+  if (!ups && getSchemaVersion(runtime) === '4.37.19') {
+    return [];
+  }
   if (!ups) {
     throw new Error('Failed to get UPS data: No UPS data returned from apcaccess');
   }

@@ -10,7 +10,6 @@ type Query {
   array: UnraidArray!
   disk(id: PrefixedID!): Disk!
   disks: [Disk!]!
-  docker: Docker!
   info: Info!
   me: UserAccount!
   notifications: Notifications!
@@ -18,7 +17,6 @@ type Query {
   parityHistory: [ParityCheck!]!
   shares: [Share!]!
   vars: Vars!
-  vms: Vms!
 }
 type Mutation {
   array: ArrayMutations!

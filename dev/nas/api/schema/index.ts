@@ -79,9 +79,18 @@ type DockerContainerStats {
 }
 `;
 
+const BEFORE_4_37_8_SDL = `
+extend type Query { docker: Docker!, vms: Vms! }
+`;
+
+const FROM_4_37_8_SDL = `
+extend type Query { docker: Docker, vms: Vms }
+`;
+
 /** 4.25 and 4.37 are subsets of the real schemas, which the contract check verifies. */
 export const SCHEMAS: Record<SchemaVersion, GraphQLSchema> = {
-  '4.8': buildSchema(BASE_SDL + ONLY_4_8_SDL),
-  '4.25': buildSchema(BASE_SDL + FROM_4_25_SDL),
-  '4.37': buildSchema(BASE_SDL + FROM_4_25_SDL + FROM_4_37_SDL),
+  '4.8': buildSchema(BASE_SDL + ONLY_4_8_SDL + BEFORE_4_37_8_SDL),
+  '4.25': buildSchema(BASE_SDL + FROM_4_25_SDL + BEFORE_4_37_8_SDL),
+  '4.37': buildSchema(BASE_SDL + FROM_4_25_SDL + FROM_4_37_SDL + BEFORE_4_37_8_SDL),
+  '4.37.19': buildSchema(BASE_SDL + FROM_4_25_SDL + FROM_4_37_SDL + FROM_4_37_8_SDL),
 };
