@@ -1,0 +1,15 @@
+import { Language, Parser } from 'web-tree-sitter';
+
+function collectErrors(node) {
+  if (node.isError || node.isMissing) {
+    return [`line ${node.startPosition.row + 1}: ${node.text || `missing ${node.type}`}`];
+  }
+  return node.children.flatMap(collectErrors);
+}
+
+const [language, sourceText] = process.argv.slice(2);
+const grammarPath = `node_modules/tree-sitter-wasms/out/tree-sitter-${language}.wasm`;
+
+await Parser.init();
+const parser = new Parser().setLanguage(await Language.load(grammarPath));
+console.log(JSON.stringify(collectErrors(parser.parse(sourceText).rootNode)));
