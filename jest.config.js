@@ -10,5 +10,14 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       transformIgnorePatterns,
     },
+    {
+      // Renders components as on iOS.
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      resolver: '<rootDir>/test/support/nativeResolver.js',
+      setupFiles: ['<rootDir>/test/support/nativeSetup.ts'],
+      transformIgnorePatterns,
+    },
   ],
 };
