@@ -173,4 +173,16 @@ export interface ServerNotice {
   description: string;
   /** On the server's clock. */
   createdAt: number | null;
+  isArchived: boolean;
+  /** Set when the notice is about a disk condition that Belfry has a rule for. */
+  diskEvent: { kind: 'failure' | 'temperature' | 'usage'; diskName: string } | null;
+}
+
+/** Cumulative byte counters of one network interface (received, sent) or disk (read, written). */
+export interface CounterReading {
+  name: string;
+  /** When the server sampled the counters, on its own clock. */
+  ts: number;
+  inBytes: number;
+  outBytes: number;
 }

@@ -1,0 +1,23 @@
+import { dequal } from 'dequal/lite';
+
+/** Returns `previous` when `next` equals it, so that nothing renders or is written for it. */
+export function reuseIfEqual<Value>(previous: Value, next: Value): Value {
+  return dequal(previous, next) ? previous : next;
+}
+
+export function indexByName<Item extends { name: string }>(items: readonly Item[]) {
+  return new Map(items.map(item => [item.name, item]));
+}
+
+/** Like `reuseIfEqual`, for the list and for each record in it, matched by name. */
+export function reuseEqualRecords<Item extends { name: string }>(previous: Item[], next: Item[]) {
+  const previousByName = indexByName(previous);
+  const merged = next.map(item => reuseIfEqual(previousByName.get(item.name) ?? item, item));
+  return reuseIfEqual(previous, merged);
+}
+
+/** Names key rows and alert conditions, so only the first record of each name is kept. */
+export function dropDuplicateNames<Item extends { name: string }>(items: Item[]): Item[] {
+  const seenNames = new Set<string>();
+  return items.filter(item => !seenNames.has(item.name) && seenNames.add(item.name));
+}

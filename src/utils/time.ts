@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Uses the absolute difference, so that a clock set back cannot extend a period indefinitely. */
+export function hasElapsed(durationMs: number, since: number, now: number): boolean {
+  return Math.abs(now - since) >= durationMs;
+}
