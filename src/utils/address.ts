@@ -1,7 +1,10 @@
+import type { Address, ServerDraft } from 'src/types/server';
+
 import { isLocalUrl, parseWebUrl } from './hosts';
 import { normalizeDigits } from './text';
 
 const MAX_ADDRESS_LENGTH = 2048;
+const DEFAULT_AGENT_PORT = 8043;
 const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // Also matches the common typing errors `http:/host` and `http//host`.
 const SCHEME = /^(?:([a-z][a-z+-]*):[/\\]+|(https?)\/\/)/;
@@ -70,4 +73,17 @@ export function parseAddress(input: string): ParsedAddress {
     return { candidates: [preferredUrl], error: null };
   }
   return { candidates: [preferredUrl, new URL(`http://${authority}`).origin], error: null };
+}
+
+/** An address with neither scheme nor port gets the agent's default port. */
+export function parseAgentAddress(input: string): ParsedAddress {
+  const parsed = parseAddress(input);
+  if (parsed.error || /\/\/|:\s*\d+\s*(\/|$)/.test(input)) {
+    return parsed;
+  }
+  return parseAddress(`${new URL(parsed.candidates[0]).hostname}:${DEFAULT_AGENT_PORT}`);
+}
+
+export function listAddresses({ baseUrl, pin, away, agent }: ServerDraft): Address[] {
+  return [{ baseUrl, pin }, away, agent].filter(address => address !== null);
 }

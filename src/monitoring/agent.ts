@@ -1,0 +1,111 @@
+import {
+  type AgentClient,
+  createAgentClient,
+  identifyAgent,
+} from 'src/networking/agent/agentClient';
+import { getSlice, setContainerUsage, updateCache } from 'src/store/slices';
+import type { AgentStatus, VmResources } from 'src/types/agentRecords';
+import type { CounterReading, Vm } from 'src/types/records';
+import { isHttpsUrl, isLocalUrl } from 'src/utils/hosts';
+import { SECOND_MS } from 'src/utils/time';
+
+import { computeRate, getUnexpiredRateState, type RateState } from './rates';
+import { getSampleRates, setLatestRates } from './samples';
+import type { Services } from './services';
+import { getSession } from './session';
+import { mergeSmartResults } from './smart';
+
+/** The agent serves from caches that it renews every 15 to 300 s by default. */
+export const AGENT_POLL_INTERVAL_MS = 15 * SECOND_MS;
+
+export type AgentTopic = 'disks' | 'network' | 'containers' | 'vms';
+
+interface AgentConnection {
+  status: AgentStatus;
+  cpuTempC: number | null;
+  /** Null unless `status` is `ok`. */
+  client: AgentClient | null;
+}
+
+/** Resolves to null when the server has no agent or is not connected. */
+export async function connectToAgent(
+  services: Services,
+  serverId: string,
+): Promise<AgentConnection | null> {
+  const { connection, foregroundAbort } = getSession(services, serverId);
+  const slice = getSlice(services.store, serverId);
+  const address = slice?.server.agent;
+  if (!connection || !address) {
+    return null;
+  }
+  // Away from home, whatever answers at a local http address is not this agent.
+  if (connection.route === 'away' && isLocalUrl(address.baseUrl) && !isHttpsUrl(address.baseUrl)) {
+    return { status: 'unreachable', cpuTempC: null, client: null };
+  }
+  const options = { signal: foregroundAbort.signal };
+  const client = createAgentClient(services.device, address, connection.agentToken, options);
+  const { status, cpuTempC } = await identifyAgent(client, slice.cache.system?.hostname ?? null);
+  return { status, cpuTempC, client: status === 'ok' ? client : null };
+}
+
+function advanceRate(state: RateState, counters: CounterReading[], nowMs: number): RateState {
+  const rate = computeRate(getUnexpiredRateState(state, nowMs), counters);
+  return { counters, rate, expiresAtMs: nowMs + 4 * AGENT_POLL_INTERVAL_MS };
+}
+
+function matchVms(vms: Vm[], replies: Awaited<ReturnType<AgentClient['readVms']>>): VmResources[] {
+  return vms.flatMap(({ id, name }) => {
+    const uuidDigits = id.replaceAll('-', '');
+    const reply =
+      replies.find(each => each.uuidDigits === uuidDigits) ??
+      replies.find(each => each.resources.name === name);
+    return reply ? { ...reply.resources, name } : [];
+  });
+}
+
+/** Fills what the official API lacks. A failure empties the agent's fields and nothing else. */
+export async function refreshAgent(services: Services, serverId: string, topics: AgentTopic[]) {
+  const { store, device } = services;
+  const session = getSession(services, serverId);
+  const { signal } = session.foregroundAbort;
+  const capabilities = session.connection?.api.capabilities;
+  const agent = await connectToAgent(services, serverId);
+  if (!agent || !capabilities) {
+    return;
+  }
+
+  const { client, status, cpuTempC } = agent;
+  async function readTopic<Item>(topic: AgentTopic, read?: () => Promise<Item[]>) {
+    return topics.includes(topic) ? ((await read?.().catch(() => null)) ?? []) : undefined;
+  }
+  const [disks, vms, network, usage] = await Promise.all([
+    readTopic('disks', client?.readDisks),
+    readTopic('vms', client?.readVms),
+    capabilities.networkCounters ? undefined : readTopic('network', client?.readNetworkCounters),
+    capabilities.containerUsage ? undefined : readTopic('containers', client?.readContainerUsage),
+  ]);
+  if (signal.aborted) {
+    return;
+  }
+
+  const nowMs = device.clock.getElapsedMs();
+  if (disks) {
+    session.diskRate = advanceRate(
+      session.diskRate,
+      disks.map(disk => disk.counters),
+      nowMs,
+    );
+  }
+  if (network) {
+    session.networkRate = advanceRate(session.networkRate, network, nowMs);
+  }
+  if (usage) {
+    setContainerUsage(store, serverId, usage);
+  }
+  updateCache(store, serverId, cache => ({
+    agent: { status, cpuTempC },
+    samples: setLatestRates(cache.samples, getSampleRates(session, nowMs)),
+    smart: disks && mergeSmartResults(cache, new Map(disks.map(disk => [disk.diskId, disk.smart]))),
+    vmResources: vms && matchVms(cache.vms, vms),
+  }));
+}

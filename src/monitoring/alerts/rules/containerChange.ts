@@ -1,0 +1,34 @@
+import type { Reading } from 'src/types/reading';
+import type { ContainerState } from 'src/types/records';
+
+import type { Evaluation } from '../evaluation';
+import { trackStates } from '../stateTracking';
+
+/** A running container that is now `created` was recreated and did not start again. */
+function hasStopped(state: ContainerState, previousState: ContainerState): boolean {
+  return state === 'exited' || (state === 'created' && previousState === 'running');
+}
+
+export function evaluateContainerChanges(evaluation: Evaluation, { containers }: Reading): void {
+  if (!containers) {
+    return;
+  }
+  const { trackedStates, changes } = trackStates(
+    evaluation.state.containers,
+    containers,
+    evaluation.now,
+  );
+  evaluation.state.containers = trackedStates;
+  if (!evaluation.rule.containerChange || evaluation.state.expectedArrayChange?.verb === 'stop') {
+    return;
+  }
+  for (const { record, previousState } of changes) {
+    const { name, state, exitCode } = record;
+    evaluation.drafts.push({
+      kind: 'container_change',
+      severity: state === 'restarting' || hasStopped(state, previousState) ? 'warning' : 'info',
+      targetId: name,
+      event: { type: 'container_changed', name, state, previousState, exitCode },
+    });
+  }
+}

@@ -1,0 +1,84 @@
+import type { AlertState } from 'src/types/alerts';
+import type { PartState } from 'src/types/cache';
+import type { Reading } from 'src/types/reading';
+import { isArrayStarted } from 'src/utils/health';
+import { hasElapsed, HOUR_MS, MINUTE_MS } from 'src/utils/time';
+
+import type { Evaluation } from '../evaluation';
+
+/** Containers and VMs start one after another once the array has started. */
+const AUTOSTART_PERIOD_MS = 10 * MINUTE_MS;
+/** An array action that has had no effect after this long never reached the server. */
+const ARRAY_ACTION_EXPIRY_MS = HOUR_MS;
+
+type Service = AlertState['runningServices'][number];
+
+const EVENT_TYPES = { array: 'array_stopped', docker: 'docker_off', vms: 'vms_off' } as const;
+
+function isServiceRunning(partState: PartState | undefined): boolean | null {
+  return partState === 'ok' || partState === 'off' ? partState === 'ok' : null;
+}
+
+/** Fires on the change from running to off, so a service that was never seen running is silent. */
+function observeService(
+  { state, drafts }: Evaluation,
+  service: Service,
+  isRunning: boolean | null,
+  isEnabled: boolean,
+): void {
+  const wasRunning = state.runningServices.includes(service);
+  if (isRunning === true && !wasRunning) {
+    state.runningServices = [...state.runningServices, service];
+  }
+  if (isRunning === false && wasRunning) {
+    state.runningServices = state.runningServices.filter(each => each !== service);
+    if (isEnabled && state.expectedArrayChange?.verb !== 'stop') {
+      const event = { type: EVENT_TYPES[service] };
+      drafts.push({ kind: 'service_off', severity: 'warning', targetId: service, event });
+    }
+  }
+}
+
+function advanceExpectedArrayChange({ state, now }: Evaluation, isStarted: boolean): void {
+  const expected = state.expectedArrayChange;
+  if (!expected) {
+    return;
+  }
+  if (expected.verb === 'stop' && !isStarted) {
+    // Everything stopped with the array, so the next start counts as a first read.
+    Object.assign(state, {
+      expectedArrayChange: null,
+      runningServices: [],
+      containers: [],
+      vms: [],
+    });
+  } else if (expected.verb === 'start' && isStarted) {
+    const reachedAt = expected.reachedAt ?? now;
+    const isOver = hasElapsed(AUTOSTART_PERIOD_MS, reachedAt, now);
+    state.expectedArrayChange = isOver ? null : { ...expected, reachedAt };
+    // What is not running yet may start by itself, also after the app was closed.
+    state.containers = state.containers.filter(each => each.state === 'running' || each.crashLoop);
+    state.vms = state.vms.filter(each => each.state === 'running');
+  } else if (hasElapsed(ARRAY_ACTION_EXPIRY_MS, expected.sentAt, now)) {
+    state.expectedArrayChange = null;
+  }
+}
+
+export function evaluateServices(evaluation: Evaluation, { array, partStates }: Reading): void {
+  const { containerChange, vmChange } = evaluation.rule;
+  const isStarted = array && array.state !== 'unknown' ? isArrayStarted(array) : null;
+  // A stopped array takes Docker and the VMs with it, which is one warning and not three.
+  const isOwnFailure = isStarted !== false;
+
+  observeService(evaluation, 'array', isStarted, true);
+  observeService(
+    evaluation,
+    'docker',
+    isServiceRunning(partStates.containers),
+    containerChange && isOwnFailure,
+  );
+  observeService(evaluation, 'vms', isServiceRunning(partStates.vms), vmChange && isOwnFailure);
+  if (isStarted !== null) {
+    advanceExpectedArrayChange(evaluation, isStarted);
+  }
+}

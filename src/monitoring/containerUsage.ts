@@ -1,0 +1,74 @@
+import type { UsageFrame } from 'src/networking/serverConnection';
+import { getSlice, setContainerUsage } from 'src/store/slices';
+import type { ServerCache } from 'src/types/cache';
+import type { ContainerUsage } from 'src/types/records';
+import { SECOND_MS } from 'src/utils/time';
+
+import type { Services } from './services';
+import { getSession, type RoutedConnection } from './session';
+
+const BATCH_INTERVAL_MS = SECOND_MS;
+/** The stream falls silent, without an error, when Docker stops or the network changes. */
+const MAX_SILENCE_MS = 10 * SECOND_MS;
+
+function convertFrames(frames: Map<string, UsageFrame>, cache: ServerCache): ContainerUsage[] {
+  const threadCount = cache.system?.threads;
+  return cache.containers.flatMap(({ id, name }) => {
+    const frame = frames.get(id);
+    if (!frame) {
+      return [];
+    }
+    const { cpuPerThreadPct, memB } = frame;
+    const cpuPct = cpuPerThreadPct !== null && threadCount ? cpuPerThreadPct / threadCount : null;
+    return { name, cpuPct, memB };
+  });
+}
+
+/** Streams usage into the store in batches, since the server sends about 90 frames a second. */
+export function watchContainerUsage(services: Services, serverId: string): () => void {
+  const { store, device } = services;
+  const framesById = new Map<string, UsageFrame>();
+  let subscribedConnection: RoutedConnection | null = null;
+  let unsubscribe: (() => void) | undefined;
+  let hasNewFrames = false;
+  let lastActivityAtMs = 0;
+
+  function resubscribe() {
+    unsubscribe?.();
+    subscribedConnection = getSession(services, serverId).connection;
+    lastActivityAtMs = device.clock.getElapsedMs();
+    unsubscribe = subscribedConnection?.api.subscribeToUsage({
+      onFrame(frame) {
+        framesById.set(frame.containerId, frame);
+        hasNewFrames = true;
+      },
+      onEnd: () => framesById.clear(),
+    });
+  }
+
+  function applyBatch() {
+    const nowMs = device.clock.getElapsedMs();
+    if (hasNewFrames) {
+      lastActivityAtMs = nowMs;
+      hasNewFrames = false;
+    }
+    if (nowMs - lastActivityAtMs > MAX_SILENCE_MS) {
+      framesById.clear();
+      resubscribe();
+    } else if (subscribedConnection !== getSession(services, serverId).connection) {
+      resubscribe();
+    }
+    const slice = getSlice(store, serverId);
+    if (slice) {
+      setContainerUsage(store, serverId, convertFrames(framesById, slice.cache));
+    }
+  }
+
+  resubscribe();
+  const timer = setInterval(applyBatch, BATCH_INTERVAL_MS);
+  return function stopWatching() {
+    clearInterval(timer);
+    unsubscribe?.();
+    setContainerUsage(store, serverId, []);
+  };
+}
