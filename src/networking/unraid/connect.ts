@@ -55,7 +55,7 @@ export async function connectToUnraid(
     isConnected: false,
   });
   const probeReply = await sendProbe({ query: OPERATIONS.probe }, probeOptions);
-  const capabilities = convertCapabilities(probeReply.data);
+  const capabilities = convertCapabilities(probeReply);
 
   const send = createGraphqlClient(httpClient, { baseUrl, apiKey, isConnected: true });
   if (!capabilities) {
