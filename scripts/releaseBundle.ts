@@ -35,14 +35,15 @@ export function buildReleaseBundle(platform: 'android' | 'ios'): ReleaseBundle {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${PROJECT_ROOT}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   );
   const hermesFlags = ['-w', '-O', '-emit-binary', '-output-source-map'];
   execFileSync(HERMESC_PATH, [...hermesFlags, '-out', bytecodePath, bundlePath]);
 
+  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   return {
     code: readFileSync(bundlePath, 'utf8'),
-    sourcePaths: JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources,
+    sourcePaths: sourceMap.sources.map(source => path.relative(PROJECT_ROOT, source)),
     javaScriptBytes: statSync(bundlePath).size,
     bytecodeBytes: statSync(bytecodePath).size,
   };
