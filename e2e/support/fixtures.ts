@@ -1,0 +1,50 @@
+import { test as base, expect } from '@playwright/test';
+
+import { type Nas, type NasOptions, startNas as startStandIn } from 'dev/nas';
+
+import { type AppDriver, createAppDriver } from './appDriver';
+
+interface Fixtures {
+  /** Options of the default `nas`, for `test.use`. */
+  nasOptions: NasOptions;
+  /** Starts a stand-in server that closes when the test ends. */
+  startNas(options?: NasOptions): Promise<Nas>;
+  nas: Nas;
+  app: AppDriver;
+}
+
+export const test = base.extend<Fixtures>({
+  nasOptions: [{}, { option: true }],
+
+  async startNas({}, provide) {
+    const servers: Nas[] = [];
+    await provide(async options => {
+      const nas = await startStandIn(options);
+      servers.push(nas);
+      return nas;
+    });
+    await Promise.all(servers.map(nas => nas.close()));
+  },
+
+  async nas({ startNas, nasOptions }, provide) {
+    await provide(await startNas(nasOptions));
+  },
+
+  async context({ context, baseURL }, provide) {
+    const pageErrors: string[] = [];
+    context.on('weberror', event => pageErrors.push(event.error().stack || event.error().message));
+    // A link that the app opens gets an empty page, so that no test contacts another host.
+    await context.route(
+      url => url.origin !== baseURL,
+      route => route.fulfill({ contentType: 'text/html', body: '' }),
+    );
+    await provide(context);
+    expect(pageErrors, 'uncaught errors in the page').toEqual([]);
+  },
+
+  async app({ page }, provide) {
+    await provide(createAppDriver(page));
+  },
+});
+
+export { expect };
