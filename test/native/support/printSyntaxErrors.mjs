@@ -7,9 +7,11 @@ function collectErrors(node) {
   return node.children.flatMap(collectErrors);
 }
 
-const [language, sourceText] = process.argv.slice(2);
-const grammarPath = `node_modules/tree-sitter-wasms/out/tree-sitter-${language}.wasm`;
+async function printSyntaxErrors(language, sourceText) {
+  const grammarPath = `node_modules/tree-sitter-wasms/out/tree-sitter-${language}.wasm`;
+  await Parser.init();
+  const parser = new Parser().setLanguage(await Language.load(grammarPath));
+  console.log(JSON.stringify(collectErrors(parser.parse(sourceText).rootNode)));
+}
 
-await Parser.init();
-const parser = new Parser().setLanguage(await Language.load(grammarPath));
-console.log(JSON.stringify(collectErrors(parser.parse(sourceText).rootNode)));
+void printSyntaxErrors(...process.argv.slice(2));
