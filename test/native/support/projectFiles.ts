@@ -25,8 +25,8 @@ function runScript(nodeFlags, scriptName, args) {
 }
 
 /** `plist` is an ES module, which Jest cannot load, so it runs in a child process. */
-export const readPlist = filePath => runScript([], 'printPlist.mjs', [filePath]);
+export const readPlist = filePath => runScript([], 'printPlist.js', [filePath]);
 
 /** Without --liftoff-only, V8 spends far longer optimizing a grammar than parsing with it. */
 export const findSyntaxErrors = (language, sourceText) =>
-  runScript(['--liftoff-only'], 'printSyntaxErrors.mjs', [language, sourceText]);
+  runScript(['--liftoff-only'], 'printSyntaxErrors.js', [language, sourceText]);

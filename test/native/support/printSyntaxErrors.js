@@ -1,4 +1,4 @@
-import { Language, Parser } from 'web-tree-sitter';
+const { Language, Parser } = require('web-tree-sitter');
 
 function collectErrors(node) {
   if (node.isError || node.isMissing) {
@@ -8,7 +8,7 @@ function collectErrors(node) {
 }
 
 async function printSyntaxErrors(language, sourceText) {
-  const grammarPath = `node_modules/tree-sitter-wasms/out/tree-sitter-${language}.wasm`;
+  const grammarPath = require.resolve(`tree-sitter-wasms/out/tree-sitter-${language}.wasm`);
   await Parser.init();
   const parser = new Parser().setLanguage(await Language.load(grammarPath));
   console.log(JSON.stringify(collectErrors(parser.parse(sourceText).rootNode)));
