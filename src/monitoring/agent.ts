@@ -18,6 +18,9 @@ import { mergeSmartResults } from './smart';
 /** The agent serves from caches that it renews every 15 to 300 s by default. */
 export const AGENT_POLL_INTERVAL_MS = 15 * SECOND_MS;
 
+/** Logs wait for the agent before they fall back to the official API. */
+const AGENT_TIMEOUT_MS = 5 * SECOND_MS;
+
 export type AgentTopic = 'disks' | 'network' | 'containers' | 'vms';
 
 interface AgentConnection {
@@ -42,7 +45,7 @@ export async function connectToAgent(
   if (connection.route === 'away' && isLocalUrl(address.baseUrl) && !isHttpsUrl(address.baseUrl)) {
     return { status: 'unreachable', cpuTempC: null, client: null };
   }
-  const options = { signal: foregroundAbort.signal };
+  const options = { signal: foregroundAbort.signal, timeoutMs: AGENT_TIMEOUT_MS };
   const client = createAgentClient(services.device, address, connection.agentToken, options);
   const { status, cpuTempC } = await identifyAgent(client, slice.cache.system?.hostname ?? null);
   return { status, cpuTempC, client: status === 'ok' ? client : null };

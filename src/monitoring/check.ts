@@ -1,11 +1,11 @@
 import type { ReadScope } from 'src/networking/serverConnection';
 import { getSlice, mergeCache, updateSlice } from 'src/store/slices';
-import type { CheckResult, CheckSource } from 'src/types/reading';
+import type { CheckSource } from 'src/types/reading';
 
 import { deliverPendingAlerts } from './alerts/delivery';
 import { evaluateAlerts } from './alerts/evaluate';
 import { buildCachePatch } from './cacheUpdate';
-import { readServer } from './routing';
+import { readServer, type RoutedResult } from './routing';
 import { getSampleRates } from './samples';
 import type { Services } from './services';
 import { enqueue, getSession } from './session';
@@ -15,6 +15,8 @@ interface CheckOptions {
   source?: CheckSource;
   /** A value of `Clock.getElapsedMs` by which every request of the check ends. */
   deadlineMs?: number;
+  /** Lets the check finish after the user has left the app or this server. */
+  survivesSuspension?: boolean;
 }
 
 /**
@@ -25,17 +27,17 @@ interface CheckOptions {
 export function checkServer(
   services: Services,
   serverId: string,
-  { scope = 'routine', source = 'foreground', deadlineMs }: CheckOptions = {},
-): Promise<CheckResult | null> {
+  { scope = 'routine', source = 'foreground', deadlineMs, survivesSuspension }: CheckOptions = {},
+): Promise<RoutedResult | null> {
   const { device, store } = services;
   const session = getSession(services, serverId);
   const isForeground = source === 'foreground';
-  const signal = isForeground ? session.foregroundAbort.signal : undefined;
-  const isDiscarded = () => session.isClosed || signal?.aborted;
+  const foregroundSignal = session.foregroundAbort.signal;
+  const signal = isForeground && !survivesSuspension ? foregroundSignal : session.closeAbort.signal;
 
   return enqueue(session, async () => {
     const slice = getSlice(store, serverId);
-    if (!slice || isDiscarded()) {
+    if (!slice || signal.aborted) {
       return null;
     }
     const { server, cache } = slice;
@@ -44,12 +46,12 @@ export function checkServer(
       { device, server, request, options: { signal, deadlineMs } },
       isForeground ? session.connection : null,
     );
-    if (isDiscarded()) {
+    if (signal.aborted) {
       return null;
     }
 
     // A background connection is not kept: the phone may change networks before the next request.
-    if (isForeground || result.problem) {
+    if ((isForeground && !foregroundSignal.aborted) || result.problem) {
       session.connection = result.connection;
     }
     if (isForeground || !result.problem) {

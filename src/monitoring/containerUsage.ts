@@ -13,9 +13,10 @@ const MAX_SILENCE_MS = 10 * SECOND_MS;
 
 function convertFrames(frames: Map<string, UsageFrame>, cache: ServerCache): ContainerUsage[] {
   const threadCount = cache.system?.threads;
-  return cache.containers.flatMap(({ id, name }) => {
+  return cache.containers.flatMap(({ id, name, state }) => {
     const frame = frames.get(id);
-    if (!frame) {
+    // The stream does not announce that a container has stopped, so its last frame remains.
+    if (!frame || (state !== 'running' && state !== 'paused')) {
       return [];
     }
     const { cpuPerThreadPct, memB } = frame;

@@ -6,11 +6,12 @@ import type { Route } from 'src/types/cache';
 import type { HeadlessDevice } from 'src/types/device';
 import type { Problem } from 'src/types/problem';
 import type { Reading } from 'src/types/reading';
-import type { Address, Credentials, ProxyHeader, Server } from 'src/types/server';
+import type { Address, ProxyHeader, Server } from 'src/types/server';
 import { isHttpsUrl } from 'src/utils/hosts';
 import { SECOND_MS } from 'src/utils/time';
 
 import { readCredentials } from './credentials';
+import { suggestsOtherNetwork } from './problems';
 import type { RoutedConnection } from './session';
 
 /** Leaves time for the first request to the away address to go out within 2 s. */
@@ -39,86 +40,76 @@ function convertError(route: Route, error: unknown): RoutedResult {
   return { route, connection: null, reading: null, problem: getProblem(error) };
 }
 
-async function connectAndRead(
+async function readOverNewConnection(
   { device, server, request, options }: RoutedRead,
-  credentials: Credentials,
   route: Route,
   probeTimeoutMs?: number,
 ): Promise<RoutedResult> {
   const address = (route === 'away' && server.away) || server;
   try {
-    const endpoint = buildEndpoint(address, credentials.proxyHeaders);
+    const { apiKey, agentToken, proxyHeaders } = await readCredentials(device.secrets, server.id);
+    if (apiKey === null) {
+      throw new ProblemError({ kind: 'bad_key', cause: 'key_missing' });
+    }
+    const endpoint = buildEndpoint(address, proxyHeaders);
     const probeOptions = { ...options, timeoutMs: probeTimeoutMs };
-    const api = await connectToUnraid(device, endpoint, credentials.apiKey, probeOptions);
+    const api = await connectToUnraid(device, endpoint, apiKey, probeOptions);
     const reading = await api.read(request, options);
     const homeTriedAtMs = device.clock.getElapsedMs();
-    const connection = { api, route, agentToken: credentials.agentToken, homeTriedAtMs };
+    const connection = { api, route, agentToken, homeTriedAtMs };
     return { route, connection, reading, problem: null };
   } catch (error) {
     return convertError(route, error);
   }
 }
 
-/** Whether `problem` is what the home address gives on somebody else's network. */
-function suggestsOtherNetwork({ kind }: Problem): boolean {
-  return kind === 'unreachable' || kind === 'timeout' || kind === 'not_unraid';
-}
-
-async function readOverNewConnection(read: RoutedRead, knownHomeResult?: RoutedResult) {
-  const { apiKey, ...otherSecrets } = await readCredentials(read.device.secrets, read.server.id);
-  if (apiKey === null) {
-    throw new ProblemError({ kind: 'bad_key', cause: 'key_missing' });
-  }
-  const credentials = { apiKey, ...otherSecrets };
-  if (!read.server.away) {
-    return connectAndRead(read, credentials, 'home');
-  }
-
-  let home =
-    knownHomeResult ?? (await connectAndRead(read, credentials, 'home', FAILOVER_TIMEOUT_MS));
-  if (!home.problem) {
-    return home;
-  }
-  const away = await connectAndRead(read, credentials, 'away');
-  if (!away.problem) {
-    return away;
-  }
-  if (home.problem.kind === 'timeout') {
-    // Home may only be slow, so it gets the full timeout before the server counts as offline.
-    home = await connectAndRead(read, credentials, 'home');
-  }
-  return home.problem && suggestsOtherNetwork(home.problem) ? away : home;
-}
-
-async function readOverOpenConnection(read: RoutedRead, connection: RoutedConnection) {
-  const { route } = connection;
-  const canFailOver = route === 'home' && read.server.away !== null;
+async function readOverOpenConnection(
+  read: RoutedRead,
+  connection: RoutedConnection,
+  timeoutMs?: number,
+): Promise<RoutedResult> {
+  const { route, api } = connection;
   try {
-    const timeoutMs = canFailOver ? FAILOVER_TIMEOUT_MS : undefined;
-    const reading = await connection.api.read(read.request, { ...read.options, timeoutMs });
+    const reading = await api.read(read.request, { ...read.options, timeoutMs });
     return { route, connection, reading, problem: null };
   } catch (error) {
-    if (error instanceof SchemaChangedError) {
-      return readOverNewConnection(read);
-    }
-    const failure = convertError(route, error);
-    return canFailOver ? readOverNewConnection(read, failure) : failure;
+    // After a change of network, a 401 may be another device's. Only the probe can tell.
+    const needsProbe = error instanceof SchemaChangedError || getProblem(error).kind === 'bad_key';
+    return needsProbe ? readOverNewConnection(read, route, timeoutMs) : convertError(route, error);
   }
 }
 
-/** Reads over `connection`, or over a new one: at home if it answers, else at the away address. */
+/** Reads at home if it answers, else at the away address. `connection` serves its own route. */
 export async function readServer(
   read: RoutedRead,
   connection: RoutedConnection | null,
 ): Promise<RoutedResult> {
-  const isHomeRetryDue =
-    connection?.route === 'away' &&
-    read.device.clock.getElapsedMs() - connection.homeTriedAtMs >= HOME_RETRY_INTERVAL_MS;
-  try {
-    return connection && !isHomeRetryDue
-      ? await readOverOpenConnection(read, connection)
-      : await readOverNewConnection(read);
-  } catch (error) {
-    return convertError('home', error);
+  const readOverRoute = (route: Route, timeoutMs?: number) =>
+    connection?.route === route
+      ? readOverOpenConnection(read, connection, timeoutMs)
+      : readOverNewConnection(read, route, timeoutMs);
+  if (!read.server.away) {
+    return readOverRoute('home');
   }
+
+  const nowMs = read.device.clock.getElapsedMs();
+  const isHomeDue =
+    connection?.route !== 'away' || nowMs - connection.homeTriedAtMs >= HOME_RETRY_INTERVAL_MS;
+  let home = isHomeDue ? await readOverRoute('home', FAILOVER_TIMEOUT_MS) : null;
+  if (home && !home.problem) {
+    return home;
+  }
+  if (home && connection) {
+    connection.homeTriedAtMs = nowMs;
+  }
+
+  const away = await readOverRoute('away');
+  if (!away.problem) {
+    return away;
+  }
+  if (!home || home.problem.kind === 'timeout') {
+    // Home may only be slow, so it gets the full timeout before the server counts as offline.
+    home = await readOverNewConnection(read, 'home');
+  }
+  return home.problem && suggestsOtherNetwork(home.problem) ? away : home;
 }

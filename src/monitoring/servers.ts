@@ -7,7 +7,7 @@ import type { Address, Credentials, Server, ServerDraft } from 'src/types/server
 
 import { readCredentials, removeCredentials, writeCredentials } from './credentials';
 import type { Services } from './services';
-import { closeSession } from './session';
+import { closeSession, enqueue, getSession } from './session';
 
 function dropDisallowedPins(draft: ServerDraft): ServerDraft {
   const dropPin = (address: Address | null) => address && { ...address, pin: null };
@@ -28,7 +28,13 @@ export async function addServer(
     sortOrder: (selectServers(store.getState()).at(-1)?.sortOrder ?? -1) + 1,
     createdAt: device.clock.now(),
   };
-  await writeCredentials(device.secrets, server.id, credentials);
+  try {
+    await writeCredentials(device.secrets, server.id, credentials);
+  } catch (error) {
+    // No server would own, and later delete, a secret that was written before the failure.
+    await removeCredentials(device.secrets, server.id);
+    throw error;
+  }
   store.setState(({ slices, settings }) => ({
     slices: { ...slices, [server.id]: createServerSlice(server) },
     settings: { ...settings, activeServerId: server.id },
@@ -44,6 +50,16 @@ function listConnectionSettings({ baseUrl, pin, away, agent }: Server) {
   return [baseUrl, pin, away, agent];
 }
 
+function listApiHostnames({ baseUrl, away }: Server): string[] {
+  return [baseUrl, away?.baseUrl ?? baseUrl].map(url => new URL(url).hostname);
+}
+
+/** Cancels the server's checks, and holds new ones back so that none finds its secrets half written. */
+function runInNewSession(services: Services, serverId: string, task: () => Promise<void>) {
+  closeSession(services, serverId);
+  return enqueue(getSession(services, serverId), task);
+}
+
 function resetSlice(slice: ServerSlice, server: Server): ServerSlice {
   const emptySlice = createServerSlice(server);
   if (new URL(server.baseUrl).host !== new URL(slice.server.baseUrl).host) {
@@ -51,13 +67,22 @@ function resetSlice(slice: ServerSlice, server: Server): ServerSlice {
     const alertLog = { ...emptySlice.alertLog, alerts: slice.alertLog.alerts };
     return { ...emptySlice, rule: slice.rule, alertLog };
   }
-  const { connection, agent, vmResources } = emptySlice.cache;
+  const { connection, permissions, agent, vmResources } = emptySlice.cache;
   const { lastSeenAt } = slice.cache.connection;
-  const cache = { ...slice.cache, connection: { ...connection, lastSeenAt }, agent, vmResources };
+  const cache = {
+    ...slice.cache,
+    connection: { ...connection, lastSeenAt },
+    permissions,
+    agent,
+    vmResources,
+  };
   return { ...slice, server, cache };
 }
 
-/** Null `credentials` keep the stored ones. Rejects, and keeps the server, when the keystore fails. */
+/**
+ * Null `credentials` keep the stored ones, which is refused for a new host name. Rejects, and keeps
+ * the server, when the keystore fails.
+ */
 export async function editServer(
   services: Services,
   serverId: string,
@@ -75,31 +100,37 @@ export async function editServer(
     return;
   }
 
-  const applyServer = () => {
-    closeSession(services, serverId);
-    updateSlice(store, serverId, slice => resetSlice(slice, server));
-  };
-  const stored = await readCredentials(device.secrets, serverId).catch(() => null);
-  if (credentials && !dequal(credentials, stored)) {
-    if (!dequal(listBaseUrls(server), listBaseUrls(previous))) {
-      // Secrets and addresses are separate writes. A kill between them must not pair one host's
-      // key with another host's address.
-      await removeCredentials(device.secrets, serverId);
-      applyServer();
-    }
-    await writeCredentials(device.secrets, serverId, credentials);
+  const knownHostnames = listApiHostnames(previous);
+  if (!credentials && listApiHostnames(server).some(each => !knownHostnames.includes(each))) {
+    throw new Error('credentials must not be null when draft has a new host name');
   }
-  applyServer();
+
+  const applyServer = () => updateSlice(store, serverId, slice => resetSlice(slice, server));
+  await runInNewSession(services, serverId, async () => {
+    const stored = await readCredentials(device.secrets, serverId).catch(() => null);
+    if (credentials && !dequal(credentials, stored)) {
+      if (!dequal(listBaseUrls(server), listBaseUrls(previous))) {
+        // Secrets and addresses are separate writes. A kill between them must not pair one host's
+        // key with another host's address.
+        await removeCredentials(device.secrets, serverId);
+        applyServer();
+      }
+      await writeCredentials(device.secrets, serverId, credentials);
+    }
+    applyServer();
+  });
 }
 
 /** Rejects, and keeps the server, when its secrets cannot be removed. */
-export async function deleteServer(services: Services, serverId: string): Promise<void> {
-  await removeCredentials(services.device.secrets, serverId);
-  closeSession(services, serverId);
-  services.store.setState(state => {
-    const slices = { ...state.slices };
-    delete slices[serverId];
-    return { slices };
+export function deleteServer(services: Services, serverId: string): Promise<void> {
+  return runInNewSession(services, serverId, async () => {
+    await removeCredentials(services.device.secrets, serverId);
+    closeSession(services, serverId);
+    services.store.setState(state => {
+      const slices = { ...state.slices };
+      delete slices[serverId];
+      return { slices };
+    });
   });
 }
 

@@ -1,4 +1,5 @@
 import type { ServerConnection } from 'src/networking/serverConnection';
+import type { Alert } from 'src/types/alerts';
 import type { Route } from 'src/types/cache';
 
 import { EMPTY_RATE_STATE, type RateState } from './rates';
@@ -13,9 +14,8 @@ export interface RoutedConnection {
 
 /** What the app knows of one server in memory only. It is replaced when the address or key is. */
 export interface Session {
-  serverId: string;
-  /** True once replaced. Results that arrive for a closed session are discarded. */
-  isClosed: boolean;
+  /** Cancels every read once the session is replaced. Their results are discarded. */
+  closeAbort: AbortController;
   /** Null until a check has succeeded, and again after one has failed. */
   connection: RoutedConnection | null;
   /** Cancels the screens' requests when they stop showing this server. */
@@ -24,6 +24,8 @@ export interface Session {
   networkRate: RateState;
   diskRate: RateState;
   lastNetworkRead: { endedAtMs: number; durationMs: number; isBaseline: boolean } | null;
+  /** The latest notification that summed up several non-critical alerts. */
+  lastSummary: { alerts: [Alert, ...Alert[]]; postedAtMs: number } | null;
   queueTail: Promise<unknown>;
 }
 
@@ -31,14 +33,14 @@ type SessionOwner = { sessions: Map<string, Session> };
 
 export function getSession({ sessions }: SessionOwner, serverId: string): Session {
   const session = sessions.get(serverId) ?? {
-    serverId,
-    isClosed: false,
+    closeAbort: new AbortController(),
     connection: null,
     foregroundAbort: new AbortController(),
     consecutiveFailureCount: 0,
     networkRate: EMPTY_RATE_STATE,
     diskRate: EMPTY_RATE_STATE,
     lastNetworkRead: null,
+    lastSummary: null,
     queueTail: Promise.resolve(),
   };
   sessions.set(serverId, session);
@@ -64,6 +66,6 @@ export function suspendSession(owner: SessionOwner, serverId: string): void {
 
 export function closeSession(owner: SessionOwner, serverId: string): void {
   suspendSession(owner, serverId);
-  getSession(owner, serverId).isClosed = true;
+  owner.sessions.get(serverId)?.closeAbort.abort();
   owner.sessions.delete(serverId);
 }

@@ -21,12 +21,15 @@ export function mergeSmartResults(
 /** Wakes every sleeping disk, so only an explicit request of the user may call it. */
 export async function wakeDisksAndReadSmart(services: Services, serverId: string): Promise<void> {
   const { store, device } = services;
-  const { connection } = getSession(services, serverId);
+  const { connection, closeAbort } = getSession(services, serverId);
   if (!connection) {
     throw new ProblemError({ kind: 'unreachable' });
   }
   const disks = getSlice(store, serverId)?.cache.disks ?? [];
   const passedDisks = await connection.api.readSmartPasses(disks);
+  if (closeAbort.signal.aborted) {
+    return;
+  }
   const passedResult: DiskSmart['lastKnown'] = {
     status: 'passed',
     readAt: device.clock.now(),

@@ -68,6 +68,8 @@ const expectedChangeSchema = v.object({
   sentAt: v.number(),
   /** When the target was first seen outside its initial state. */
   deviatedAt: nullableNumber,
+  /** When the action was known to have finished, before a reading showed the goal state. */
+  completedAt: v.optional(v.number()),
 });
 export type ExpectedChange = v.InferOutput<typeof expectedChangeSchema>;
 
@@ -100,7 +102,13 @@ const alertStateSchema = v.object({
       reachedAt: nullableNumber,
     }),
   ),
-  /** Null until the server's notifications have been read once. */
+  /** When the user last started a parity check from this app. */
+  parityCheckSentAt: v.optional(v.number()),
+  /** Conditions that one of the server's own notifications has announced. */
+  announcedConditions: v.optional(
+    v.array(v.object({ key: v.string(), isCritical: v.boolean(), announcedAt: v.number() })),
+  ),
+  /** Null until the server's notifications have been listed. None that it held was after `newestAt`. */
   seenNotices: v.nullable(v.object({ ids: v.array(v.string()), newestAt: v.number() })),
 });
 export type AlertState = v.InferOutput<typeof alertStateSchema>;
@@ -113,17 +121,20 @@ export const alertLogSchema = v.object({
 });
 export type AlertLog = v.InferOutput<typeof alertLogSchema>;
 
+const outageSchema = v.object({
+  durationMs: v.number(),
+  lastFailureAt: v.number(),
+  backgroundCheckCount: v.number(),
+});
+
 /** Stored apart from `AlertLog`, because it can change at every check. */
 export const alertCountersSchema = v.object({
   /** Consecutive reads over the limit, by condition key. */
   streaks: v.record(v.string(), v.number()),
-  outage: v.nullable(
-    v.object({
-      durationMs: v.number(),
-      lastFailureAt: v.number(),
-      backgroundCheckCount: v.number(),
-    }),
-  ),
+  /** Every failed check since the last successful one. */
+  outage: v.nullable(outageSchema),
+  /** The checks in which the server answered, and its array could not be read. */
+  apiOutage: v.nullish(outageSchema),
 });
 export type AlertCounters = v.InferOutput<typeof alertCountersSchema>;
 

@@ -18,10 +18,9 @@ export const VM_GOALS: Record<VmVerb, VmState> = {
   resume: 'running',
 };
 
-export function findTargetRecord(
-  action: ServerAction,
-  records: Pick<Reading, 'containers' | 'vms'>,
-) {
+export type TargetRecords = Pick<Reading, 'containers' | 'vms'>;
+
+export function findTargetRecord(action: ServerAction, records: TargetRecords) {
   if (!('name' in action)) {
     return undefined;
   }
@@ -30,7 +29,11 @@ export function findTargetRecord(
 }
 
 /** Whether `after` shows the result of `action`, which was sent in the state `before`. */
-export function hasReachedGoal(action: ServerAction, before: Reading, after: Reading): boolean {
+export function hasReachedGoal(
+  action: ServerAction,
+  before: TargetRecords,
+  after: Reading,
+): boolean {
   const record = findTargetRecord(action, after);
   const { array } = after;
   switch (action.target) {

@@ -1,21 +1,21 @@
-import { getProblem } from 'src/networking/errors';
+import { getProblem, SchemaChangedError } from 'src/networking/errors';
 import { updateAlertState } from 'src/store/alerts';
 import { getSlice, updateCache, updateSlice } from 'src/store/slices';
 import type { AppStore } from 'src/store/state';
 import type { ActionError, ActionStatus, ServerAction } from 'src/types/actions';
-import type { Reading } from 'src/types/reading';
 import { MINUTE_MS, SECOND_MS } from 'src/utils/time';
 
 import {
-  completeExpectedRestart,
+  completeExpectedChange,
   expectChange,
   withdrawExpectedChange,
 } from '../alerts/expectedChanges';
 import { checkServer } from '../check';
+import { isNoAnswer } from '../problems';
 import type { Services } from '../services';
 import { getSession } from '../session';
 import { type ActionTarget, getActionKey, PERMISSION_BY_TARGET } from './actionKey';
-import { hasReachedGoal } from './goals';
+import { hasReachedGoal, type TargetRecords } from './goals';
 
 const REFETCH_DELAY_MS = 2 * SECOND_MS;
 
@@ -25,7 +25,8 @@ function getConfirmationTimeoutMs(action: ServerAction, hasReply: boolean): numb
     // The server replies at once, and then starts or stops every service.
     return 5 * MINUTE_MS;
   }
-  if (hasReply) {
+  // The API's view of a parity check can be 10 s old.
+  if (hasReply && action.target !== 'parity') {
     return 6 * SECOND_MS;
   }
   // The mutation goes on running after a timeout, and an update may still be downloading.
@@ -43,13 +44,28 @@ function setActionStatus(
   }));
 }
 
+function isActionRunning(store: AppStore, serverId: string, actionTarget: ActionTarget): boolean {
+  return getSlice(store, serverId)?.actions[getActionKey(actionTarget)]?.phase === 'running';
+}
+
 export function dismissActionError(store: AppStore, serverId: string, actionTarget: ActionTarget) {
-  setActionStatus(store, serverId, actionTarget, undefined);
+  if (!isActionRunning(store, serverId, actionTarget)) {
+    setActionStatus(store, serverId, actionTarget, undefined);
+  }
+}
+
+/** A lost or unreadable reply leaves the outcome open. Any other failure precedes the mutation. */
+function convertSendFailure(error: unknown): ActionError {
+  const problem = getProblem(error);
+  const isUnreadable = problem.kind === 'bad_reply' || problem.kind === 'too_large';
+  const mayHaveRun =
+    isNoAnswer(problem) || (isUnreadable && !(error instanceof SchemaChangedError));
+  return { kind: mayHaveRun ? 'unconfirmed' : 'not_sent', problem };
 }
 
 interface SentAction {
   action: ServerAction;
-  before: Reading;
+  before: TargetRecords;
   /** Null when the server accepted the action. */
   sendError: ActionError | null;
   /** Aborted once the user has left the app or this server. */
@@ -63,7 +79,9 @@ async function confirmAction(
 ): Promise<ActionError | null> {
   const { clock } = services.device;
   const deadlineMs = clock.getElapsedMs() + getConfirmationTimeoutMs(action, sendError === null);
-  let error: ActionError | null;
+  // Each part has the name of the permission that controls it.
+  const part = PERMISSION_BY_TARGET[action.target];
+  let error: ActionError;
   do {
     await new Promise<void>(resolve => setTimeout(resolve, REFETCH_DELAY_MS));
     const result = signal.aborted ? null : await checkServer(services, serverId, { scope: 'ids' });
@@ -71,9 +89,16 @@ async function confirmAction(
     if (!result || (result.reading && hasReachedGoal(action, before, result.reading))) {
       return null;
     }
-    error = result.problem && { kind: 'unconfirmed', problem: result.problem };
-  } while ((!error || action.verb === 'update') && clock.getElapsedMs() < deadlineMs);
-  return error ?? sendError ?? { kind: 'no_effect' };
+    error =
+      result.reading?.partStates[part] === 'ok'
+        ? (sendError ?? { kind: 'no_effect' })
+        : { kind: 'unconfirmed', problem: result.problem ?? { kind: 'bad_reply' } };
+    // An update of the owner's VPN or proxy interrupts the connection until it is done.
+    if (result.problem && action.verb !== 'update') {
+      break;
+    }
+  } while (clock.getElapsedMs() < deadlineMs);
+  return error;
 }
 
 async function performAction(
@@ -83,26 +108,30 @@ async function performAction(
 ): Promise<ActionError | null> {
   const { store } = services;
   const { clock } = services.device;
+  const session = getSession(services, serverId);
+  const { signal } = session.foregroundAbort;
   // An id changes with each update or edit of a container, so it is read just before it is used.
-  const result = await checkServer(services, serverId, { scope: 'ids' });
-  const { connection, foregroundAbort } = getSession(services, serverId);
-  const slice = getSlice(store, serverId);
-  if (!result?.reading || !connection || !slice) {
+  const result = await checkServer(services, serverId, { scope: 'ids', survivesSuspension: true });
+  const before = getSlice(store, serverId)?.cache;
+  if (!result?.connection || !before || session.closeAbort.signal.aborted) {
     return { kind: 'not_sent', problem: result?.problem ?? { kind: 'unreachable' } };
   }
 
-  const before = result.reading;
   updateAlertState(store, serverId, state => expectChange(state, action, before, clock.now()));
-  const sendError = await connection.api
-    .sendAction(action, slice.cache)
-    .catch((error): ActionError => ({ kind: 'unconfirmed', problem: getProblem(error) }));
+  const { api } = result.connection;
+  const sendError = await api.sendAction(action, before).catch(convertSendFailure);
+  if (sendError?.kind === 'not_sent') {
+    // The API may have changed, so the next attempt begins with a probe.
+    session.connection = null;
+  }
   if (sendError && sendError.kind !== 'unconfirmed') {
+    updateAlertState(store, serverId, state => withdrawExpectedChange(state, action));
     return sendError;
   }
   if (!sendError) {
-    updateAlertState(store, serverId, state => completeExpectedRestart(state, action, clock.now()));
+    updateAlertState(store, serverId, state => completeExpectedChange(state, action, clock.now()));
   }
-  const { signal } = foregroundAbort;
+  // The change stays expected whatever this finds, since the action may still take effect.
   return confirmAction(services, serverId, { action, before, sendError, signal });
 }
 
@@ -112,16 +141,11 @@ async function performAction(
  */
 export async function runAction(services: Services, serverId: string, action: ServerAction) {
   const { store } = services;
-  if (getSlice(store, serverId)?.actions[getActionKey(action)]?.phase === 'running') {
+  if (isActionRunning(store, serverId, action)) {
     return;
   }
   setActionStatus(store, serverId, action, { phase: 'running', action });
   const error = await performAction(services, serverId, action);
-
-  // An unconfirmed action may still take effect, so its change stays expected.
-  if (error && error.kind !== 'unconfirmed' && error.kind !== 'not_sent') {
-    updateAlertState(store, serverId, state => withdrawExpectedChange(state, action, error));
-  }
   if (error?.kind === 'forbidden') {
     updateCache(store, serverId, ({ permissions }) => ({
       permissions: { ...permissions, [PERMISSION_BY_TARGET[action.target]]: false },

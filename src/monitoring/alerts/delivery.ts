@@ -5,12 +5,16 @@ import { getSlice } from 'src/store/slices';
 import type { Alert } from 'src/types/alerts';
 import type { AlertNotification } from 'src/types/notifier';
 import type { Server } from 'src/types/server';
+import { MINUTE_MS } from 'src/utils/time';
 
 import type { Services } from '../services';
+import { getSession } from '../session';
 import { isQuietTime } from './quietHours';
 
 const MIN_ALERTS_FOR_SUMMARY = 3;
 const MAX_TITLES_IN_SUMMARY = 5;
+/** After a reboot, containers and VMs start one by one, over many checks. */
+const SUMMARY_EXTENSION_MS = 2 * MINUTE_MS;
 
 /** The alerts that one notification stands for. */
 type Batch = [Alert, ...Alert[]];
@@ -47,34 +51,50 @@ function buildNotification(localizer: Localizer, server: Server, batch: Batch): 
   return { id: `batch-${firstAlert.id}`, ...origin, title, body: lines.join('\n') };
 }
 
-/** Never rejects. An alert that could not be posted stays pending for the next check. */
-export async function deliverPendingAlerts(services: Services, serverId: string): Promise<void> {
-  const { store, localization } = services;
+async function postBatch(services: Services, localizer: Localizer, batch: Batch): Promise<void> {
+  const { store } = services;
   const { notifier, clock } = services.device;
-  const slice = getSlice(store, serverId);
-  const pendingAlerts = slice?.alertLog.alerts.filter(alert => !alert.notified && !alert.read);
-  if (!slice || !pendingAlerts?.length) {
+  const [{ serverId, severity }] = batch;
+  const server = getSlice(store, serverId)?.server;
+  if (!server) {
     return;
   }
+
+  const session = getSession(services, serverId);
+  const { lastSummary } = session;
+  const nowMs = clock.getElapsedMs();
+  const extendsSummary =
+    lastSummary !== null &&
+    nowMs - lastSummary.postedAtMs < SUMMARY_EXTENSION_MS &&
+    batch.every(alert => alert.severity === 'info');
+  const alerts: Batch = extendsSummary ? [...lastSummary.alerts, ...batch] : batch;
+  const isQuiet = severity !== 'critical' && isQuietTime(store.getState().settings, clock.now());
+  await notifier.schedule(buildNotification(localizer, server, alerts), isQuiet || extendsSummary);
+
+  const alertIds = batch.map(alert => alert.id);
+  markAlerts(store, serverId, alertIds, 'notified');
+  if (alerts.length > 1 && severity !== 'critical') {
+    session.lastSummary = { alerts, postedAtMs: nowMs };
+  }
+}
+
+/** Never rejects. An alert that could not be posted stays pending for the next check. */
+export async function deliverPendingAlerts(services: Services, serverId: string): Promise<void> {
+  const { notifier } = services.device;
+  const alerts = getSlice(services.store, serverId)?.alertLog.alerts ?? [];
+  const batches = splitIntoBatches(alerts.filter(alert => !alert.notified && !alert.read));
   try {
-    if (!(await notifier.hasPermission())) {
+    if (batches.length === 0 || !(await notifier.hasPermission())) {
       return;
     }
-    const localizer = await localization.load();
+    const localizer = await services.localization.load();
     await notifier.configureChannels({
       audible: localizer.t('notifications.audibleChannel'),
       silent: localizer.t('notifications.silentChannel'),
     });
-    const isQuiet = isQuietTime(store.getState().settings, clock.now());
-    for (const batch of splitIntoBatches(pendingAlerts)) {
-      const isSilent = isQuiet && batch[0].severity !== 'critical';
-      await notifier.schedule(buildNotification(localizer, slice.server, batch), isSilent);
-      markAlerts(
-        store,
-        serverId,
-        batch.map(alert => alert.id),
-        'notified',
-      );
+    for (const batch of batches) {
+      // A notification that the system refuses must not hold back the others.
+      await postBatch(services, localizer, batch).catch(() => {});
     }
   } catch {
     // The alerts are in the feed, and the next check tries to post them again.

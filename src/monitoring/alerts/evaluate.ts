@@ -12,7 +12,7 @@ import { evaluateDiskFailures } from './rules/diskFailure';
 import { evaluateTemperatures } from './rules/highTemperature';
 import { evaluateResources } from './rules/resource';
 import { evaluateServerNotices } from './rules/serverNotice';
-import { evaluateServices } from './rules/serviceOff';
+import { endAutostartPeriod, evaluateServices } from './rules/serviceOff';
 import { evaluateReachability } from './rules/unreachable';
 import { evaluateVmChanges } from './rules/vmChange';
 
@@ -24,6 +24,7 @@ const READING_RULES = [
   evaluateServices,
   evaluateContainerChanges,
   evaluateVmChanges,
+  endAutostartPeriod,
   // Last, so that it sees what the other rules have fired on.
   evaluateServerNotices,
 ];

@@ -1,6 +1,10 @@
 import type { Alert, AlertCounters, AlertState } from 'src/types/alerts';
 import type { Server } from 'src/types/server';
 import type { AlertRule } from 'src/types/settings';
+import { hasElapsed, MINUTE_MS } from 'src/utils/time';
+
+/** A notice of the server and an alert this close together are about the same event. */
+const SAME_EVENT_PERIOD_MS = 30 * MINUTE_MS;
 
 export type AlertDraft = Pick<Alert, 'kind' | 'severity' | 'event' | 'targetId'> &
   Partial<Pick<Alert, 'createdAt' | 'read' | 'notified'>>;
@@ -53,6 +57,16 @@ export function clearRemovedTargets(
   clearConditions(evaluation, key => key.startsWith(getKey('')) && !currentKeys.has(key));
 }
 
+/** A warning of the server does not stand in for a critical alert, which sounds in quiet hours. */
+function wasAnnounced({ state, now }: Evaluation, key: string, draft: AlertDraft): boolean {
+  const announcement = state.announcedConditions?.find(each => each.key === key);
+  return (
+    announcement !== undefined &&
+    (announcement.isCritical || draft.severity !== 'critical') &&
+    !hasElapsed(SAME_EVENT_PERIOD_MS, announcement.announcedAt, now)
+  );
+}
+
 /** Fires once when the condition is entered, and not again until it has cleared. */
 export function observeCondition(evaluation: Evaluation, observation: Observation): void {
   const { key, isBad, isEnabled, requiredReadCount = 1, createDraft } = observation;
@@ -69,6 +83,8 @@ export function observeCondition(evaluation: Evaluation, observation: Observatio
     counters.streaks = { ...counters.streaks, [key]: streak + 1 };
     return;
   }
+  const draft = createDraft();
+  evaluation.drafts.push({ ...draft, notified: wasAnnounced(evaluation, key, draft) });
   state.openConditions = [...state.openConditions, key];
-  evaluation.drafts.push(createDraft());
+  state.announcedConditions &&= state.announcedConditions.filter(each => each.key !== key);
 }

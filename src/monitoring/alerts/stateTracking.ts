@@ -15,17 +15,8 @@ interface StatefulRecord {
 
 interface Step<State extends string> {
   tracked: TrackedState<State>;
-  isReportable: boolean;
-}
-
-function startTracking<State extends string>(
-  name: string,
-  state: State,
-  now: number,
-): TrackedState<State> {
-  return state === 'restarting'
-    ? { name, state, crashLoop: { state, changedAt: now } }
-    : { name, state };
+  /** Set when the step is a change to report. */
+  changedFrom?: State;
 }
 
 function advanceTrackedState<Item extends StatefulRecord>(
@@ -33,27 +24,35 @@ function advanceTrackedState<Item extends StatefulRecord>(
   { id, name, state }: Item,
   now: number,
 ): Step<Item['state']> {
-  const { expectedChange, crashLoop, state: previousState } = tracked;
+  const { expectedChange, crashLoop } = tracked;
+  let previousState = tracked.state;
   if (state === 'unknown' || (state === previousState && !expectedChange && !crashLoop)) {
-    return { tracked, isReportable: false };
+    return { tracked };
   }
   if (expectedChange) {
     const outcome = resolveExpectedChange(expectedChange, { id, state, previousState }, now);
     if (outcome === 'fulfilled') {
-      return { tracked: { name, state }, isReportable: false };
+      return { tracked: { name, state } };
     }
     if (outcome !== 'expired') {
       // The known state is kept, so an action that ends in the wrong state is still reported.
-      return { tracked: { ...tracked, expectedChange: outcome }, isReportable: false };
+      return { tracked: { ...tracked, expectedChange: outcome } };
+    }
+    if (expectedChange.completedAt !== undefined && expectedChange.goalState === 'running') {
+      // The target ran between two readings.
+      previousState = 'running';
     }
   }
-  if (crashLoop) {
-    const changedAt = crashLoop.state === state ? crashLoop.changedAt : now;
-    if (state === 'restarting' || !hasElapsed(CRASH_LOOP_SETTLE_MS, changedAt, now)) {
-      return { tracked: { ...tracked, crashLoop: { state, changedAt } }, isReportable: false };
+  if (state === previousState) {
+    return { tracked: { name, state } };
+  }
+  if (previousState === 'restarting') {
+    const changedAt = crashLoop?.state === state ? crashLoop.changedAt : now;
+    if (!hasElapsed(CRASH_LOOP_SETTLE_MS, changedAt, now)) {
+      return { tracked: { name, state: previousState, crashLoop: { state, changedAt } } };
     }
   }
-  return { tracked: startTracking(name, state, now), isReportable: state !== previousState };
+  return { tracked: { name, state }, changedFrom: previousState };
 }
 
 /** Compares `records` with their last known states. A record seen for the first time is no change. */
@@ -72,11 +71,11 @@ export function trackStates<Item extends StatefulRecord>(
     if (tracked) {
       const step = advanceTrackedState(tracked, record, now);
       trackedStates.push(step.tracked);
-      if (step.isReportable) {
-        changes.push({ record, previousState: tracked.state });
+      if (step.changedFrom) {
+        changes.push({ record, previousState: step.changedFrom });
       }
     } else if (record.state !== 'unknown') {
-      trackedStates.push(startTracking(record.name, record.state, now));
+      trackedStates.push({ name: record.name, state: record.state });
     }
   }
 

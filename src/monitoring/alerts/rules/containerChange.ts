@@ -2,6 +2,7 @@ import type { Reading } from 'src/types/reading';
 import type { ContainerState } from 'src/types/records';
 
 import type { Evaluation } from '../evaluation';
+import { followsArrayAction } from '../expectedChanges';
 import { trackStates } from '../stateTracking';
 
 /** A running container that is now `created` was recreated and did not start again. */
@@ -19,11 +20,11 @@ export function evaluateContainerChanges(evaluation: Evaluation, { containers }:
     evaluation.now,
   );
   evaluation.state.containers = trackedStates;
-  if (!evaluation.rule.containerChange || evaluation.state.expectedArrayChange?.verb === 'stop') {
-    return;
-  }
   for (const { record, previousState } of changes) {
     const { name, state, exitCode } = record;
+    if (!evaluation.rule.containerChange || followsArrayAction(evaluation.state, state)) {
+      continue;
+    }
     evaluation.drafts.push({
       kind: 'container_change',
       severity: state === 'restarting' || hasStopped(state, previousState) ? 'warning' : 'info',

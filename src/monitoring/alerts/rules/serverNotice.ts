@@ -1,32 +1,56 @@
 import type { Reading } from 'src/types/reading';
 import type { ServerNotice } from 'src/types/records';
-import { DAY_MS } from 'src/utils/time';
+import { DAY_MS, hasElapsed, HOUR_MS, SECOND_MS } from 'src/utils/time';
 
-import { type AlertDraft, CONDITION_KEYS, type Evaluation, isConditionOpen } from '../evaluation';
+import { CONDITION_KEYS, type Evaluation, isConditionOpen } from '../evaluation';
 
 const MAX_SEEN_NOTICE_IDS = 500;
+const PARITY_CHECK_STARTED = /parity.check started/i;
 
-function createDraft(evaluation: Evaluation, notice: ServerNotice, isBacklog: boolean): AlertDraft {
-  const { id, importance, title, subject, description, createdAt, diskEvent } = notice;
-  const isAlreadyReported =
-    diskEvent !== null &&
-    isConditionOpen(evaluation, CONDITION_KEYS[diskEvent.kind](diskEvent.diskName));
-  return {
-    kind: 'server_notice',
-    severity: importance === 'alert' ? 'critical' : 'warning',
-    targetId: id,
-    event: {
-      type: 'server_notice',
-      title,
-      body: [subject, description].filter(Boolean).join('\n'),
-    },
-    createdAt: isBacklog && createdAt ? Math.min(createdAt, evaluation.now) : evaluation.now,
-    read: isAlreadyReported,
-    notified: isAlreadyReported || isBacklog,
-  };
+/** The server files the start of every parity check as a warning. */
+function isUserStarted({ state, now }: Evaluation, notice: ServerNotice): boolean {
+  return (
+    state.parityCheckSentAt !== undefined &&
+    PARITY_CHECK_STARTED.test(notice.subject) &&
+    !hasElapsed(HOUR_MS, state.parityCheckSentAt, notice.createdAt ?? now)
+  );
 }
 
-export function evaluateServerNotices(evaluation: Evaluation, { notices }: Reading): void {
+function recordNotice(evaluation: Evaluation, notice: ServerNotice, isBacklog: boolean): void {
+  const { state, counters, now } = evaluation;
+  const { id, title, subject, description, createdAt, diskEvent } = notice;
+  const isCritical = notice.importance === 'alert';
+  const key = diskEvent && CONDITION_KEYS[diskEvent.kind](diskEvent.diskName);
+  const isKnownToUser = key ? isConditionOpen(evaluation, key) : isUserStarted(evaluation, notice);
+  // One more read raises Belfry's own critical alert, which notifies in place of this warning.
+  const isAlertImminent = key !== null && key in counters.streaks && !isCritical;
+  const shouldNotify = !isBacklog && !isKnownToUser && !isAlertImminent;
+
+  const body = [subject, description].filter(Boolean).join('\n');
+  evaluation.drafts.push({
+    kind: 'server_notice',
+    severity: isCritical ? 'critical' : 'warning',
+    targetId: id,
+    event: { type: 'server_notice', title, body },
+    createdAt: isBacklog && createdAt ? Math.min(createdAt, now) : now,
+    read: isKnownToUser,
+    notified: !shouldNotify,
+  });
+  if (key && shouldNotify) {
+    const others = state.announcedConditions?.filter(each => each.key !== key) ?? [];
+    state.announcedConditions = [...others, { key, isCritical, announcedAt: now }];
+  }
+}
+
+/** The latest time that the reading shows on the server's clock. */
+function getServerTime({ system, notices = [] }: Reading): number {
+  return system?.bootedAt && system.uptimeSec !== null
+    ? system.bootedAt + system.uptimeSec * SECOND_MS
+    : Math.max(0, ...notices.map(notice => notice.createdAt ?? 0));
+}
+
+export function evaluateServerNotices(evaluation: Evaluation, reading: Reading): void {
+  const { notices } = reading;
   if (!notices) {
     return;
   }
@@ -36,15 +60,14 @@ export function evaluateServerNotices(evaluation: Evaluation, { notices }: Readi
     // An old notice moves into the listed range when newer ones are deleted.
     const isBacklog = !seen || (notice.createdAt ?? now) < seen.newestAt - DAY_MS;
     if (rule.serverNotices && !(isBacklog && notice.isArchived)) {
-      evaluation.drafts.push(createDraft(evaluation, notice, isBacklog));
+      recordNotice(evaluation, notice, isBacklog);
     }
   }
 
   const ids = new Set([...notices.map(notice => notice.id), ...(seen?.ids ?? [])]);
-  const newestAt = Math.max(seen?.newestAt ?? 0, ...notices.map(notice => notice.createdAt ?? 0));
-  // Capped, so that one notice dated in the future cannot silence those that follow it.
   state.seenNotices = {
     ids: [...ids].slice(0, MAX_SEEN_NOTICE_IDS),
-    newestAt: Math.min(newestAt, now),
+    // The earlier of the two clocks, so that one that is ahead cannot silence new notices.
+    newestAt: Math.min(getServerTime(reading), now),
   };
 }

@@ -53,13 +53,20 @@ function advanceExpectedArrayChange({ state, now }: Evaluation, isStarted: boole
       vms: [],
     });
   } else if (expected.verb === 'start' && isStarted) {
-    const reachedAt = expected.reachedAt ?? now;
-    const isOver = hasElapsed(AUTOSTART_PERIOD_MS, reachedAt, now);
-    state.expectedArrayChange = isOver ? null : { ...expected, reachedAt };
-    // What is not running yet may start by itself, also after the app was closed.
-    state.containers = state.containers.filter(each => each.state === 'running' || each.crashLoop);
-    state.vms = state.vms.filter(each => each.state === 'running');
+    if (expected.reachedAt === null) {
+      // What ran before the array stopped is no baseline, whoever stopped it.
+      const expectedArrayChange = { ...expected, reachedAt: now };
+      Object.assign(state, { expectedArrayChange, containers: [], vms: [] });
+    }
   } else if (hasElapsed(ARRAY_ACTION_EXPIRY_MS, expected.sentAt, now)) {
+    state.expectedArrayChange = null;
+  }
+}
+
+/** Runs after the change rules, so that it covers what started while the app was closed. */
+export function endAutostartPeriod({ state, now }: Evaluation): void {
+  const reachedAt = state.expectedArrayChange?.reachedAt ?? null;
+  if (reachedAt !== null && hasElapsed(AUTOSTART_PERIOD_MS, reachedAt, now)) {
     state.expectedArrayChange = null;
   }
 }

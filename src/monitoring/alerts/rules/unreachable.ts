@@ -5,6 +5,7 @@ import type { Server } from 'src/types/server';
 import { resolvesToLocalNetwork } from 'src/utils/hosts';
 import { MINUTE_MS } from 'src/utils/time';
 
+import { isNoAnswer, suggestsOtherNetwork } from '../../problems';
 import { type AlertDraft, clearConditions, type Evaluation, observeCondition } from '../evaluation';
 
 const OUTAGE_DURATION_MS = 2 * MINUTE_MS;
@@ -22,56 +23,81 @@ function hasOnlyLocalAddresses({ baseUrl, away }: Server): boolean {
 }
 
 /** A problem that will not pass without the owner. */
-function needsOwner({ kind, cause, fingerprint }: Problem): boolean {
+function needsOwner({ kind, cause, fingerprint }: Problem, isFirstFailure: boolean): boolean {
   if (kind === 'certificate') {
     return fingerprint !== undefined;
   }
   if (kind === 'api_off') {
-    return cause !== 'api_starting';
+    // After other failures the server is booting: its web server starts before the API.
+    return cause !== 'api_starting' && isFirstFailure;
   }
   return ['bad_key', 'forbidden', 'redirect', 'too_old'].includes(kind);
 }
 
 /** Records one more failure, and returns whether the outage has now lasted long enough to report. */
-function extendOutage({ counters, now }: Evaluation, source: CheckSource): boolean {
-  const outage = counters.outage ?? { durationMs: 0, lastFailureAt: now, backgroundCheckCount: 0 };
-  const gapMs = now - outage.lastFailureAt;
-  const durationMs = outage.durationMs + (gapMs > 0 && gapMs <= MAX_FAILURE_GAP_MS ? gapMs : 0);
-  const backgroundCheckCount = outage.backgroundCheckCount + (source === 'background' ? 1 : 0);
-  counters.outage = { durationMs, lastFailureAt: now, backgroundCheckCount };
+function extendOutage(
+  { counters, now }: Evaluation,
+  counterName: 'outage' | 'apiOutage',
+  source: CheckSource,
+): boolean {
+  const outage = counters[counterName];
+  const gapMs = now - (outage?.lastFailureAt ?? now);
+  const observedMs = gapMs > 0 && gapMs <= MAX_FAILURE_GAP_MS ? gapMs : 0;
+  const durationMs = (outage?.durationMs ?? 0) + observedMs;
+  const backgroundCheckCount =
+    (outage?.backgroundCheckCount ?? 0) + (source === 'background' ? 1 : 0);
+  counters[counterName] = { durationMs, lastFailureAt: now, backgroundCheckCount };
   return durationMs >= OUTAGE_DURATION_MS || backgroundCheckCount >= OUTAGE_BACKGROUND_CHECK_COUNT;
 }
 
 function evaluateFailure(evaluation: Evaluation, problem: Problem, source: CheckSource): void {
-  const isOutageConfirmed = extendOutage(evaluation, source);
+  const { server, rule, state, counters } = evaluation;
+  const isFirstFailure = counters.outage === null;
+  const isOutageConfirmed = extendOutage(evaluation, 'outage', source);
   // A local address is silent, or belongs to another device, whenever its owner leaves home.
-  const isExpectedToAnswer = !hasOnlyLocalAddresses(evaluation.server);
-  if (problem.kind === 'unreachable' || problem.kind === 'timeout') {
+  if (suggestsOtherNetwork(problem) && hasOnlyLocalAddresses(server)) {
+    return;
+  }
+  if (isNoAnswer(problem)) {
     observeCondition(evaluation, {
       key: `${KEY_PREFIX}unreachable`,
       isBad: isOutageConfirmed || null,
-      isEnabled: evaluation.rule.unreachable && isExpectedToAnswer,
+      isEnabled: rule.unreachable,
       createDraft: () => createDraft({ type: 'unreachable', problem }),
     });
     return;
   }
-  const isOtherDevice = problem.kind === 'not_unraid' || problem.cause === 'tls_handshake';
+  const isApiOutageConfirmed = extendOutage(evaluation, 'apiOutage', source);
+  const isReported = state.openConditions.some(key => key.startsWith(KEY_PREFIX));
   observeCondition(evaluation, {
     key: KEY_PREFIX + problem.kind,
-    isBad: needsOwner(problem) || isOutageConfirmed || null,
-    isEnabled: isExpectedToAnswer || !isOtherDevice,
+    isBad: needsOwner(problem, isFirstFailure) || (isApiOutageConfirmed && !isReported) || null,
+    isEnabled: true,
     createDraft: () => createDraft({ type: 'monitoring_stopped', problem }),
   });
 }
 
-function evaluateSuccess(evaluation: Evaluation, { partStates }: Reading): void {
-  evaluation.counters.outage = null;
+function evaluateSuccess(evaluation: Evaluation, { partStates }: Reading, source: CheckSource) {
+  const { counters } = evaluation;
+  counters.outage = null;
   clearConditions(evaluation, key => key.startsWith(KEY_PREFIX));
+
+  // No disk is watched while the array cannot be read, although the server is online.
+  const hasFailed = partStates.array === 'failed';
+  if (!hasFailed) {
+    counters.apiOutage = null;
+  }
+  const isUnreadable = hasFailed
+    ? extendOutage(evaluation, 'apiOutage', source)
+    : partStates.array === 'forbidden';
+  const event: AlertEvent = hasFailed
+    ? { type: 'monitoring_stopped', problem: { kind: 'bad_reply' } }
+    : { type: 'array_forbidden' };
   observeCondition(evaluation, {
-    key: 'array_forbidden',
-    isBad: partStates.array === 'ok' ? false : partStates.array === 'forbidden' || null,
+    key: 'array_unreadable',
+    isBad: partStates.array === 'ok' ? false : isUnreadable || null,
     isEnabled: true,
-    createDraft: () => createDraft({ type: 'array_forbidden' }),
+    createDraft: () => createDraft(event),
   });
 }
 
@@ -81,7 +107,7 @@ export function evaluateReachability(
   source: CheckSource,
 ): void {
   if (reading) {
-    evaluateSuccess(evaluation, reading);
+    evaluateSuccess(evaluation, reading, source);
   } else if (problem.cause !== 'key_unreadable') {
     // The keystore is locked between a reboot and the first unlock, which only skips the check.
     evaluateFailure(evaluation, problem, source);

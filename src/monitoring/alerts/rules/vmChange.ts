@@ -2,6 +2,7 @@ import type { Reading } from 'src/types/reading';
 import type { Vm } from 'src/types/records';
 
 import type { Evaluation } from '../evaluation';
+import { followsArrayAction } from '../expectedChanges';
 import { trackStates } from '../stateTracking';
 
 /** A VM that shuts down passes through `stopped` to `shutoff`, which is one change. */
@@ -18,10 +19,10 @@ export function evaluateVmChanges(
   }
   const { trackedStates, changes } = trackStates(state.vms, vms.map(mergeStoppedStates), now);
   state.vms = trackedStates;
-  if (!rule.vmChange || state.expectedArrayChange?.verb === 'stop') {
-    return;
-  }
   for (const { record, previousState } of changes) {
+    if (!rule.vmChange || followsArrayAction(state, record.state)) {
+      continue;
+    }
     drafts.push({
       kind: 'vm_change',
       severity: record.state === 'shutoff' || record.state === 'crashed' ? 'warning' : 'info',

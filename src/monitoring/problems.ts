@@ -1,0 +1,10 @@
+import type { Problem } from 'src/types/problem';
+
+export function isNoAnswer({ kind }: Problem): boolean {
+  return kind === 'unreachable' || kind === 'timeout';
+}
+
+/** Whether `problem` is what a local address gives on somebody else's network. */
+export function suggestsOtherNetwork(problem: Problem): boolean {
+  return isNoAnswer(problem) || problem.kind === 'not_unraid' || problem.cause === 'tls_handshake';
+}
