@@ -1,6 +1,6 @@
 import type { AuthenticationPrompt, AuthenticationResult, Authenticator } from 'src/types/device';
 
-export type AuthenticationMethod = 'biometrics' | 'passcode';
+type AuthenticationMethod = 'biometrics' | 'passcode';
 
 type PromptHandler = (
   method: AuthenticationMethod,

@@ -21,13 +21,13 @@ interface OpenOptions {
 export function createAppDriver(page: Page) {
   let seedScript: Awaited<ReturnType<Page['addInitScript']>> | undefined;
 
-  async function waitForLaunch() {
-    await page.waitForFunction(() => window.previewControls !== undefined);
+  async function waitForFirstScreen() {
+    await page.waitForFunction(() => document.getElementById('root')?.textContent);
   }
 
   function bindControl<Name extends keyof PreviewControls>(name: Name) {
     return async (...parameters: Parameters<PreviewControls[Name]>) => {
-      await waitForLaunch();
+      await page.waitForFunction(() => window.previewControls !== undefined);
       const result = await page.evaluate(
         call => Reflect.apply(window.previewControls![call.name], undefined, call.parameters),
         { name: name as keyof PreviewControls, parameters: parameters as unknown[] },
@@ -51,12 +51,12 @@ export function createAppDriver(page: Page) {
         window.previewSeed = value;
       }, seed);
       await page.goto(`/?fontScale=${fontScale}`);
-      await waitForLaunch();
+      await waitForFirstScreen();
     },
     /** Starts the app again with its storage, secrets and system state. */
     async relaunch() {
       await page.reload();
-      await waitForLaunch();
+      await waitForFirstScreen();
     },
     async answerSystemDialog(label: 'Approve' | 'Fail' | 'Cancel' | 'Allow' | 'Deny') {
       const dialog = page.getByRole('dialog', { name: 'Simulated' });
@@ -74,6 +74,11 @@ export function createAppDriver(page: Page) {
       await page.mouse.move(x + width / 2, y + height / 2 + PULL_DISTANCE_PX, { steps: 4 });
       await page.mouse.up();
     },
+    /** Waits until the app has scheduled its background task, then runs it to completion. */
+    async runBackgroundTask() {
+      await page.waitForFunction(() => window.previewControls?.isBackgroundTaskScheduled());
+      await bindControl('runBackgroundTask')();
+    },
     readClipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     setSystemState: bindControl('setSystemState'),
     setLifecycle: bindControl('setLifecycle'),
@@ -84,7 +89,7 @@ export function createAppDriver(page: Page) {
     pressNotification: bindControl('pressNotification'),
     getOpenedLinks: bindControl('getOpenedLinks'),
     getSettingsOpenCount: bindControl('getSettingsOpenCount'),
-    runBackgroundTask: bindControl('runBackgroundTask'),
+    isBackgroundTaskScheduled: bindControl('isBackgroundTaskScheduled'),
     dumpStorage: bindControl('dumpStorage'),
     writeStorage: bindControl('writeStorage'),
     getSecret: bindControl('getSecret'),

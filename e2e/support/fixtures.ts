@@ -39,6 +39,12 @@ export const test = base.extend<Fixtures>({
       route => route.fulfill({ contentType: 'text/html', body: '' }),
     );
     await provide(context);
+    // Waits for one task in each page, since a rejection is reported in a task of its own.
+    await Promise.allSettled(
+      context
+        .pages()
+        .map(page => page.evaluate("scheduler.postTask(() => {}, { priority: 'background' })")),
+    );
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
   },
 

@@ -21,6 +21,7 @@ export function createControls(device: BrowserDevice, system: SystemStore) {
     pressNotification: notifier.press,
     getOpenedLinks: () => [...links.openedUrls],
     getSettingsOpenCount: () => links.settingsOpenCount + notifier.settingsOpenCount,
+    isBackgroundTaskScheduled: device.scheduler.isStarted,
     /** Resolves when the task ends, or to false when the app has scheduled none. */
     runBackgroundTask: device.scheduler.runTask,
     dumpStorage: device.storage.dumpValues,

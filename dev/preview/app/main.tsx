@@ -1,4 +1,3 @@
-import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import * as v from 'valibot';
 
@@ -41,13 +40,10 @@ async function launchApp(): Promise<void> {
   }
 
   const services = createServices(device);
-  // A synchronous render runs the app's effects before anything can use the controls.
-  flushSync(() =>
-    createRoot(document.getElementById('root')!).render(
-      <DirectionRoot>
-        <App services={services} />
-      </DirectionRoot>,
-    ),
+  createRoot(document.getElementById('root')!).render(
+    <DirectionRoot>
+      <App services={services} />
+    </DirectionRoot>,
   );
   window.previewControls = createControls(device, system);
 }
