@@ -1,6 +1,6 @@
 import { VIEWER_KEY } from 'dev/nas';
 import { dismissActionError, runAction } from 'src/monitoring/actions/runAction';
-import { addServer, deleteServer } from 'src/monitoring/servers';
+import { addServer, deleteServer, editServer } from 'src/monitoring/servers';
 import { updateCache } from 'src/store/slices';
 import { EMPTY_CACHE } from 'src/types/cache';
 import { MINUTE_MS } from 'src/utils/time';
@@ -176,4 +176,13 @@ test('a server that is deleted during an action stays deleted', async () => {
   app.onMutation(() => deleteServer(app.services, app.serverId));
   await app.runAction(STOP);
   expect(app.store.getState().slices).toEqual({});
+});
+
+test('an action is not sent to an address that was entered after the tap', async () => {
+  const app = await connectTestApp();
+  const otherNas = await startTestNas();
+  const result = app.runAction(STOP);
+  await editServer(app.services, app.serverId, createDraft(otherNas), CREDENTIALS);
+  await result;
+  expect([...app.listMutations(), ...otherNas.traffic]).toEqual([]);
 });
