@@ -1,15 +1,19 @@
 import type { Address, ServerDraft } from 'src/types/server';
 
 import { isLocalUrl, parseWebUrl } from './hosts';
-import { normalizeDigits } from './text';
+import { cleanPastedText, normalizeDigits } from './text';
 
 const MAX_ADDRESS_LENGTH = 2048;
 const DEFAULT_AGENT_PORT = 8043;
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const ENCLOSING_PUNCTUATION = /^[\s<(]+|[\s>).,;]+$/g;
+// A URL pasted after a typed scheme: `https://http://tower`.
+const REDUNDANT_SCHEME = /^(https?:\/\/)+(?=https?:\/)/;
 // Also matches the common typing errors `http:/host` and `http//host`.
 const SCHEME = /^(?:([a-z][a-z+-]*):[/\\]+|(https?)\/\/)/;
 const IPV4 = /^\d+\.\d+\.\d+\.\d+$/;
-const HOSTNAME = /^(\[[0-9a-f:]+\]|[\w-]+(\.[\w-]+)*\.?)$/;
+const HOSTNAME = /^(\[[0-9a-f:]+\]|[\w-]+(\.[\w-]+)*)$/;
+// The last dot of `tower.local.`, which no certificate names.
+const ROOT_DOT = /\.(?=:|$)/;
 
 export type AddressError =
   'empty' | 'too_long' | 'scheme' | 'credentials' | 'space' | 'port' | 'ip' | 'invalid';
@@ -31,22 +35,26 @@ function findAuthorityError(authority: string): AddressError | null {
   }
   const hostname = parseWebUrl(`http://${authority}`)?.hostname ?? '';
   // The URL standard reads `192.168.1` as 192.168.0.1 and `010` as octal 8: another machine.
-  if ((/^[\d.,]+$/.test(host) || IPV4.test(hostname)) && hostname !== host) {
+  const isMalformedIp = IPV4.test(hostname) ? hostname !== host : /^[\d.,]+$/.test(host);
+  if (isMalformedIp) {
     return 'ip';
   }
-  return HOSTNAME.test(hostname) ? null : 'invalid';
+  // The typed host is tested too: the phone's URL class has no Punycode, so it must be ASCII.
+  return HOSTNAME.test(host) && HOSTNAME.test(hostname) ? null : 'invalid';
 }
 
-/** Reduces whatever the user typed or pasted to scheme, host and port. */
-export function parseAddress(input: string): ParsedAddress {
+/** `defaultPort` applies to an `input` that has neither scheme nor port. */
+function parseWithDefaultPort(input: string, defaultPort: number | null): ParsedAddress {
   if (input.length > MAX_ADDRESS_LENGTH) {
     return { candidates: null, error: 'too_long' };
   }
-  const text = normalizeDigits(input)
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(/^[\s"'<]+|[\s"'>]+$/g, '')
+  const text = cleanPastedText(normalizeDigits(input))
+    // What the full stop key types on Chinese and Japanese keyboards.
+    .replaceAll('。', '.')
+    .replace(ENCLOSING_PUNCTUATION, '')
     .replace(/\s*([:/.])\s*/g, '$1')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(REDUNDANT_SCHEME, '');
   if (!text) {
     return { candidates: null, error: 'empty' };
   }
@@ -62,26 +70,29 @@ export function parseAddress(input: string): ParsedAddress {
     .replace(/^[/\\]+/, '')
     .split(/[/\\?#]/);
   const isBareIpv6 = /^[0-9a-f]*:[0-9a-f]*:[0-9a-f:.]*$/.test(typedAuthority);
-  const authority = isBareIpv6 ? `[${typedAuthority}]` : typedAuthority;
+  const authority = isBareIpv6 ? `[${typedAuthority}]` : typedAuthority.replace(ROOT_DOT, '');
   const error = findAuthorityError(authority);
   if (error) {
     return { candidates: null, error };
   }
 
-  const preferredUrl = new URL(`${scheme ?? 'https'}://${authority}`).origin;
+  const needsPort = defaultPort !== null && !scheme && !/:\d+$/.test(authority);
+  const host = needsPort ? `${authority.replace(/:$/, '')}:${defaultPort}` : authority;
+  const preferredUrl = new URL(`${scheme ?? 'https'}://${host}`).origin;
   if (scheme || !isLocalUrl(preferredUrl)) {
     return { candidates: [preferredUrl], error: null };
   }
-  return { candidates: [preferredUrl, new URL(`http://${authority}`).origin], error: null };
+  return { candidates: [preferredUrl, new URL(`http://${host}`).origin], error: null };
+}
+
+/** Reduces whatever the user typed or pasted to scheme, host and port. */
+export function parseAddress(input: string): ParsedAddress {
+  return parseWithDefaultPort(input, null);
 }
 
 /** An address with neither scheme nor port gets the agent's default port. */
 export function parseAgentAddress(input: string): ParsedAddress {
-  const parsed = parseAddress(input);
-  if (parsed.error || /\/\/|:\s*\d+\s*(\/|$)/.test(input)) {
-    return parsed;
-  }
-  return parseAddress(`${new URL(parsed.candidates[0]).hostname}:${DEFAULT_AGENT_PORT}`);
+  return parseWithDefaultPort(input, DEFAULT_AGENT_PORT);
 }
 
 export function listAddresses({ baseUrl, pin, away, agent }: ServerDraft): Address[] {

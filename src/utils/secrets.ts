@@ -1,8 +1,10 @@
+import { cleanPastedText } from './text';
+
 const MAX_SECRET_LENGTH = 4096;
 
 /** A key or token has no white space, so whatever a copy added around or inside it is dropped. */
 export function cleanToken(text: string): string {
-  return text.replace(/[\s\u200b-\u200f\u2060]/g, '').replace(/^["']|["']$/g, '');
+  return cleanPastedText(text.replace(/\s/g, ''));
 }
 
 /** Only printable ASCII can be sent in an HTTP header. */
