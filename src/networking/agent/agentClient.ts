@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { AgentStatus } from 'src/types/agentRecords';
+import type { Problem } from 'src/types/problem';
 import type { Address } from 'src/types/server';
 import { parseJson, parseOrNull } from 'src/utils/lenientSchemas';
 
@@ -21,6 +22,14 @@ import {
 
 const logsSchema = v.object({ logs: v.string() });
 
+function classifyFailure(status: number): Problem['kind'] {
+  if (status === 401) {
+    return 'bad_key';
+  }
+  // The agent's rate limit, or a proxy whose agent has stopped with the array.
+  return status === 429 || status >= 502 ? 'unreachable' : 'bad_reply';
+}
+
 /** Sends only GET, and never the Unraid key. Methods reject with `ProblemError`. */
 export function createAgentClient(
   device: TransportDevice,
@@ -35,7 +44,7 @@ export function createAgentClient(
     const { status, body } = await sendRequest({ path: `/api/v1${path}` }, options);
     const data = status === 200 ? parseOrNull(schema, parseJson(body)) : null;
     if (data === null) {
-      throw new ProblemError({ kind: status === 401 ? 'bad_key' : 'bad_reply' });
+      throw new ProblemError({ kind: classifyFailure(status) });
     }
     return data;
   }

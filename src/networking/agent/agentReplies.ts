@@ -99,6 +99,12 @@ const attributeSchema = v.object({
   when_failed: optionalText,
 });
 
+const attributeEntriesSchema = v.pipe(
+  v.record(v.string(), v.unknown()),
+  v.transform((attributesById): unknown => Object.entries(attributesById)),
+  listOfValid(v.tuple([v.pipe(v.string(), v.regex(/^\d{1,3}$/)), attributeSchema])),
+);
+
 const diskReplySchema = v.object({
   // Empty slots have no id and no device.
   id: requiredText,
@@ -112,7 +118,7 @@ const diskReplySchema = v.object({
   read_bytes: v.optional(requiredAmount, 0),
   write_bytes: v.optional(requiredAmount, 0),
   smart_status: optionalText,
-  smart_attributes: nullOnError(v.record(v.pipe(v.string(), v.digits()), attributeSchema)),
+  smart_attributes: nullOnError(attributeEntriesSchema),
   power_on_hours: optionalAmount,
   power_cycle_count: optionalAmount,
 });
@@ -120,7 +126,7 @@ const diskReplySchema = v.object({
 type DiskReply = v.InferOutput<typeof diskReplySchema>;
 
 function convertAttributes(attributes: DiskReply['smart_attributes']): SmartAttribute[] {
-  return Object.entries(attributes ?? {}).map(([id, attribute]) => ({
+  return (attributes ?? []).map(([id, attribute]) => ({
     id: Number(id),
     name: attribute.name,
     value: attribute.value,

@@ -22,8 +22,8 @@ import { mergeRootResults, queryRoots, type RootResults } from './queryRoots';
 const SLOW_TIER_INTERVAL_MS = MINUTE_MS;
 const CORE_ROOTS: Root[] = ['metrics', 'array', 'docker', 'vms'];
 
+/** A root that has merely failed is asked again by the next read. */
 const RETRY_DELAYS_MS: Partial<Record<PartState, number>> = {
-  failed: 4 * SECOND_MS,
   off: 30 * SECOND_MS,
   forbidden: MINUTE_MS,
 };

@@ -78,6 +78,10 @@ export function parseGraphqlReply(response: HttpResponse, request: RequestFacts)
       throw new ProblemError({ kind: 'api_off' });
     }
   }
+  if (reply?.errors.some(error => error.extensions.code === 'SANDBOX_DISABLED')) {
+    // The API's own 403: a proxy turned the POST into a GET. It says nothing about the key.
+    throw new ProblemError({ kind: 'bad_reply' });
+  }
   const statusProblem = classifyStatus(response, request);
   if (statusProblem || !reply) {
     throw new ProblemError(statusProblem ?? classifyForeignBody(response, request));

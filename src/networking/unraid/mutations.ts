@@ -1,6 +1,6 @@
 import type { ActionError, ContainerVerb, ServerAction, VmVerb } from 'src/types/actions';
 import type { Capabilities, ServerCache } from 'src/types/cache';
-import type { Vm } from 'src/types/records';
+import type { Container, Vm } from 'src/types/records';
 import { sanitizeText } from 'src/utils/text';
 
 import type { Operation } from './graphqlClient';
@@ -25,11 +25,18 @@ const PARITY_FIELDS = {
 };
 
 // Root fields of one mutation run in order, and finish even after the phone has disconnected.
-function selectContainerAction(verb: ContainerVerb, capabilities: Capabilities): string {
+function selectContainerAction(
+  verb: ContainerVerb,
+  { state }: Container,
+  capabilities: Capabilities,
+): string {
   const select = (each: ContainerVerb) => `docker{${DOCKER_FIELDS[each]}(id:$id){state}}`;
-  return verb === 'restart' && !capabilities.containerRestart
-    ? `first:${select('stop')} second:${select('start')}`
-    : select(verb);
+  if (verb !== 'restart' || capabilities.containerRestart) {
+    return select(verb);
+  }
+  // Stopping a stopped container is an error, after which the API would skip the start.
+  const isStopped = state === 'exited' || state === 'created';
+  return isStopped ? select('start') : `first:${select('stop')} second:${select('start')}`;
 }
 
 // libvirt refuses to shut down a paused VM.
@@ -44,7 +51,7 @@ function buildTargetedMutation(selection: string, id: string): Operation {
   return { query: `mutation Action($id:PrefixedID!){${selection}}`, variables: { id } };
 }
 
-/** Returns null when `cache` has no container or VM of that name. */
+/** Returns null when `cache` has no id for a container or VM of that name. */
 export function buildMutation(
   action: ServerAction,
   cache: Pick<ServerCache, 'containers' | 'vms'>,
@@ -53,12 +60,16 @@ export function buildMutation(
   switch (action.target) {
     case 'container': {
       const container = cache.containers.find(each => each.name === action.name);
-      const selection = selectContainerAction(action.verb, capabilities);
-      return container ? buildTargetedMutation(selection, container.id) : null;
+      return container?.id
+        ? buildTargetedMutation(
+            selectContainerAction(action.verb, container, capabilities),
+            container.id,
+          )
+        : null;
     }
     case 'vm': {
       const vm = cache.vms.find(each => each.name === action.name);
-      return vm ? buildTargetedMutation(selectVmAction(action.verb, vm), vm.id) : null;
+      return vm?.id ? buildTargetedMutation(selectVmAction(action.verb, vm), vm.id) : null;
     }
     case 'array': {
       const desiredState = action.verb === 'start' ? 'START' : 'STOP';

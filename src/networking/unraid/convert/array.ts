@@ -34,7 +34,12 @@ export const arrayReplySchema = v.object({
   parities: diskListSchema,
   disks: diskListSchema,
   caches: diskListSchema,
-  boot: nullOnError(diskReplySchema),
+  // As a list, so that an unparsed boot record differs from an absent one.
+  boot: v.pipe(
+    v.optional(v.unknown(), null),
+    v.transform((boot): unknown => (boot === null ? [] : [boot])),
+    diskListSchema,
+  ),
 });
 
 export const varsReplySchema = v.object({

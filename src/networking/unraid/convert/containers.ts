@@ -5,6 +5,7 @@ import { dropDuplicateNames, indexByName } from 'src/utils/identity';
 import { listOfValid, nullOnError } from 'src/utils/lenientSchemas';
 
 import {
+  listOfRecords,
   mapEnum,
   optionalAmount,
   optionalBoolean,
@@ -41,7 +42,7 @@ const containerReplySchema = v.object({
   ports: v.optional(nullOnError(listOfValid(portSchema))),
 });
 
-export const dockerReplySchema = v.object({ containers: listOfValid(containerReplySchema) });
+export const dockerReplySchema = v.object({ containers: listOfRecords(containerReplySchema) });
 
 type ContainerReply = v.InferOutput<typeof containerReplySchema>;
 type Links = Pick<Container, 'webUiUrl' | 'ports'>;

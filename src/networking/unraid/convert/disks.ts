@@ -36,7 +36,7 @@ export interface DiskLists {
   parities: (DiskReply | null)[];
   disks: (DiskReply | null)[];
   caches: (DiskReply | null)[];
-  boot: DiskReply | null;
+  boot: (DiskReply | null)[];
 }
 
 const DISK_STATUSES: Record<string, Disk['status']> = {
@@ -118,19 +118,20 @@ export function convertDisks(lists: DiskLists, previousDisks: Disk[]): Disk[] {
     ...convertList(lists.parities, 'parity'),
     ...convertList(lists.disks, 'data'),
     ...convertList(lists.caches, 'cache'),
-    ...convertList([lists.boot], 'boot'),
+    ...convertList(lists.boot, 'boot'),
   ]);
 
   const listedByName = indexByName(listed);
   // Renaming a pool or moving to another boot device renames slots, and loses no disk.
   const isRenamed = (disk: Disk) =>
     (disk.role === 'cache' && listed.some(each => each.id === disk.id)) ||
-    (disk.role === 'boot' && lists.boot !== null);
+    (disk.role === 'boot' && listed.some(each => each.role === 'boot'));
   const unlisted = previousDisks.filter(disk => !listedByName.has(disk.name) && !isRenamed(disk));
   if (unlisted.length === 0) {
     return listed;
   }
-  const hasUnparsedRecord = [...lists.parities, ...lists.disks, ...lists.caches].includes(null);
+  const { parities, disks, caches, boot } = lists;
+  const hasUnparsedRecord = [...parities, ...disks, ...caches, ...boot].includes(null);
   return [...listed, ...unlisted.map(disk => markUnlisted(disk, hasUnparsedRecord))].sort(
     compareSlots,
   );

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 
-import { listOfValid } from 'src/utils/lenientSchemas';
-
 import { cleanLogLines } from '../../logLines';
+import { listOfRecords } from '../../replyFields';
 
 export const logsReplySchema = v.object({
-  docker: v.object({ logs: v.object({ lines: listOfValid(v.object({ message: v.string() })) }) }),
+  docker: v.object({ logs: v.object({ lines: listOfRecords(v.object({ message: v.string() })) }) }),
 });
 
 // The API returns a blank line with Docker's timestamp as its message.

@@ -2,9 +2,9 @@ import * as v from 'valibot';
 
 import { EMPTY_CACHE, type ServerCache } from 'src/types/cache';
 import { dropDuplicateNames } from 'src/utils/identity';
-import { listOfValid, parseOrNull } from 'src/utils/lenientSchemas';
+import { parseOrNull } from 'src/utils/lenientSchemas';
 
-import { optionalAmount, optionalText, requiredText } from '../../replyFields';
+import { listOfRecords, optionalAmount, optionalText, requiredText } from '../../replyFields';
 import type { OnDemandPart, OnDemandReading } from '../../serverConnection';
 import { classifyPartError } from '../graphqlClient';
 import type { GraphqlReply } from '../graphqlReply';
@@ -14,7 +14,7 @@ import { convertUps, upsReplySchema } from './ups';
 
 const MAX_PARITY_RUNS = 100;
 
-const sharesSchema = listOfValid(
+const sharesSchema = listOfRecords(
   v.object({ name: requiredText, comment: optionalText, free: optionalAmount }),
 );
 

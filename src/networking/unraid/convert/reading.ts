@@ -1,4 +1,4 @@
-import type { ServerCache } from 'src/types/cache';
+import { EMPTY_CACHE, type ServerCache } from 'src/types/cache';
 import type { Reading } from 'src/types/reading';
 
 import type { RootResults } from '../queryRoots';
@@ -34,6 +34,10 @@ export function convertReading(
     containers: docker && convertContainers(docker.containers, cache.containers, linkHost),
     vms: vms && convertVms(vms.domains, cache.vms),
   };
+  if (states.me === 'forbidden') {
+    // The cached permissions may be those of a previous key.
+    reading.permissions = EMPTY_CACHE.permissions;
+  }
   if (array) {
     const disks = convertDisks(array, cache.disks);
     const previous = cache.array;

@@ -2,9 +2,8 @@ import * as v from 'valibot';
 
 import type { Vm, VmState } from 'src/types/records';
 import { dropDuplicateNames, indexByName } from 'src/utils/identity';
-import { listOfValid } from 'src/utils/lenientSchemas';
 
-import { mapEnum, optionalText, requiredText } from '../../replyFields';
+import { listOfRecords, mapEnum, optionalText, requiredText } from '../../replyFields';
 import { localId } from './ids';
 
 const vmReplySchema = v.object({
@@ -13,7 +12,7 @@ const vmReplySchema = v.object({
   id: v.optional(localId),
 });
 
-export const vmsReplySchema = v.object({ domains: listOfValid(vmReplySchema) });
+export const vmsReplySchema = v.object({ domains: listOfRecords(vmReplySchema) });
 
 const VM_STATES: Record<string, VmState> = {
   RUNNING: 'running',
