@@ -1,15 +1,19 @@
+import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from 'src/types/device';
+import { parseJson } from 'src/utils/lenientSchemas';
 
 import type { AppState, AppStore } from './state';
 import { listOrphanedKeys, listStorageEntries, readState } from './storageFormat';
 
 /** Returns a function that writes the entries whose identity changed. It throws as storage does. */
 function createStateWriter(storage: KeyValueStorage, initialState: AppState) {
-  const existingKeys = new Set(storage.getAllKeys());
+  // An entry that is absent or corrupt is left out, so that the first write replaces it.
   const storedValues = new Map(
-    [...listStorageEntries(initialState)].filter(([key]) => existingKeys.has(key)),
+    [...listStorageEntries(initialState)].filter(([key, value]) =>
+      dequal(value, parseJson(storage.getString(key) ?? '')),
+    ),
   );
   for (const key of listOrphanedKeys(storage)) {
     storedValues.set(key, undefined);

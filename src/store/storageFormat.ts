@@ -13,7 +13,27 @@ const FORMAT_VERSION = 1;
 const SERVER_KEY_PREFIX = /^server\.[^.]+/;
 
 /** The cache section whose loss makes each part unread again, instead of read and empty. */
-const SECTION_BY_PART = { array: 'disks', containers: 'containers', vms: 'vms' } as const;
+const PART_SECTIONS = [
+  ['array', 'disks'],
+  ['containers', 'containers'],
+  ['vms', 'vms'],
+  ['shares', 'shares'],
+  ['parityHistory', 'parityHistory'],
+] as const;
+
+/**
+ * `parts` and `connection` date the records, so they follow them, and a list that was never read
+ * is not stored. A kill can then leave records that look older, but never newer or empty.
+ */
+function listCacheSections({ parts, connection, ...records }: ServerCache): Map<string, unknown> {
+  const sections = new Map<string, unknown>(Object.entries({ ...records, parts, connection }));
+  for (const [part, section] of PART_SECTIONS) {
+    if (parts[part].fetchedAt === null && records[section].length === 0) {
+      sections.delete(section);
+    }
+  }
+  return sections;
+}
 
 /**
  * Every storage entry of `state`, in write order. Alerts precede the cache: after a kill between
@@ -29,7 +49,7 @@ export function listStorageEntries(state: AppState): Map<string, unknown> {
     entries.set(`${prefix}.rule`, slice.rule);
     entries.set(`${prefix}.alerts`, slice.alertLog);
     entries.set(`${prefix}.counters`, slice.alertCounters);
-    for (const [section, value] of Object.entries(slice.cache)) {
+    for (const [section, value] of listCacheSections(slice.cache)) {
       entries.set(`${prefix}.cache.${section}`, value);
     }
     // Last, so that a changed address is never stored beside the previous host's cache.
@@ -56,8 +76,8 @@ function readCache(storage: KeyValueStorage, prefix: string, emptyCache: ServerC
   const storedCache: Partial<ServerCache> = Object.fromEntries(sections);
 
   const parts = { ...(storedCache.parts ?? emptyCache.parts) };
-  for (const part of ['array', 'containers', 'vms'] as const) {
-    if (!storedCache[SECTION_BY_PART[part]]) {
+  for (const [part, section] of PART_SECTIONS) {
+    if (!storedCache[section]) {
       parts[part] = emptyCache.parts[part];
     }
   }
@@ -72,10 +92,15 @@ function readSlice(storage: KeyValueStorage, server: Server): ServerSlice {
     // Only a reply in this process shows that the server is online now.
     cache.connection = { ...cache.connection, status: 'unknown' };
   }
+  const alertLog = readEntry(storage, `${prefix}.alerts`, alertLogSchema);
+  if (!alertLog) {
+    // The seen notices are lost. Unless they are listed again now, the next one counts as backlog.
+    cache.noticesRevision = null;
+  }
   return {
     ...empty,
     rule: readEntry(storage, `${prefix}.rule`, alertRuleSchema) ?? empty.rule,
-    alertLog: readEntry(storage, `${prefix}.alerts`, alertLogSchema) ?? empty.alertLog,
+    alertLog: alertLog ?? empty.alertLog,
     alertCounters:
       readEntry(storage, `${prefix}.counters`, alertCountersSchema) ?? empty.alertCounters,
     cache,
