@@ -1,7 +1,4 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import {
-  buildClientSchema,
   type GraphQLArgument,
   type GraphQLField,
   type GraphQLInputField,
@@ -14,24 +11,11 @@ import {
 } from 'graphql';
 import { SCHEMAS } from 'dev/nas/api/schema';
 
-/** `disabledFields` are in the release's schema file, but a feature flag removes them at run time. */
+import { readServedSchema } from './reference';
+
 const RELEASES = [
-  { standInSchema: SCHEMAS['4.37'], version: '4.37.2', disabledFields: [] },
-  {
-    standInSchema: SCHEMAS['4.25'],
-    version: '4.25.3',
-    disabledFields: [
-      'Docker.containerUpdateStatuses',
-      'Docker.organizer',
-      'DockerContainer.isRebuildReady',
-      'DockerContainer.isUpdateAvailable',
-      'Mutation.createDockerFolder',
-      'Mutation.deleteDockerEntries',
-      'Mutation.moveDockerEntriesToFolder',
-      'Mutation.refreshDockerDigests',
-      'Mutation.setDockerFolderChildren',
-    ],
-  },
+  { standInSchema: SCHEMAS['4.37'], version: '4.37.2' },
+  { standInSchema: SCHEMAS['4.25'], version: '4.25.3' },
 ];
 
 function formatInput({ name, type, defaultValue }: GraphQLArgument | GraphQLInputField): string {
@@ -78,12 +62,8 @@ function getSignatures(schema: GraphQLSchema): Map<string, string> {
 
 /** Returns a message for each part of a stand-in schema that the real one lacks or types differently. */
 export function checkStandInSchema(referenceDirectory: string): string[] {
-  return RELEASES.flatMap(({ standInSchema, version, disabledFields }) => {
-    const schemaPath = join(referenceDirectory, 'schemas', `${version}.json`);
-    const realSignatures = getSignatures(
-      buildClientSchema(JSON.parse(readFileSync(schemaPath, 'utf8'))),
-    );
-    disabledFields.forEach(coordinate => realSignatures.delete(coordinate));
+  return RELEASES.flatMap(({ standInSchema, version }) => {
+    const realSignatures = getSignatures(readServedSchema(referenceDirectory, version));
     return [...getSignatures(standInSchema)]
       .filter(([coordinate, signature]) => realSignatures.get(coordinate) !== signature)
       .map(
