@@ -1,10 +1,10 @@
 import { inspect } from 'node:util';
 
 import { ADMIN_KEY, SCOPED_KEY, VIEWER_KEY, BELFRY_KEY } from 'dev/nas';
-import { editServer } from 'src/monitoring/servers';
 import { buildKeyCreationUrl } from 'src/networking/unraid/keyCreationUrl';
+import { updateCache } from 'src/store/slices';
 
-import { API_VERSIONS, createCredentials, watchServer } from './support/watchedServer';
+import { API_VERSIONS, watchServer } from './support/watchedServer';
 
 const SIGN_IN_PAGE = { kind: 'not_unraid', cause: 'sign_in_page' };
 
@@ -144,10 +144,10 @@ describe('permissions', () => {
     expect(permissions).toEqual({ containers: expected, vms: expected, array: expected });
   });
 
-  test('of a previous key do not outlast it', async () => {
-    const { services, server, runCheck } = await watchServer({ apiKey: VIEWER_KEY });
-    await runCheck();
-    await editServer(services, server.id, server, createCredentials(SCOPED_KEY));
+  test('learned from a refusal are unknown again on a new connection', async () => {
+    const { services, server, runCheck } = await watchServer({ apiKey: SCOPED_KEY });
+    const permissions = { containers: false, vms: null, array: null };
+    updateCache(services.store, server.id, () => ({ permissions }));
     expect((await runCheck()).permissions.containers).toBeNull();
   });
 

@@ -35,7 +35,7 @@ export function convertReading(
     vms: vms && convertVms(vms.domains, cache.vms),
   };
   if (states.me === 'forbidden') {
-    // The cached permissions may be those of a previous key.
+    // Forgets learned refusals, which would disable an action for good after its right was granted.
     reading.permissions = EMPTY_CACHE.permissions;
   }
   if (array) {
