@@ -14,6 +14,7 @@ export const settingsSchema = v.object({
   backgroundChecks: v.fallback(v.boolean(), true),
   activeServerId: v.fallback(v.nullable(v.string()), null),
   notificationPromptShown: v.fallback(v.boolean(), false),
+  notificationPermissionRequested: v.fallback(v.boolean(), false),
   lastBackgroundCheckAt: v.fallback(v.nullable(v.number()), null),
 });
 

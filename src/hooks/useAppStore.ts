@@ -1,0 +1,46 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { selectActiveServerId, selectServers } from 'src/store/slices';
+import { type AppState, createServerSlice, type ServerSlice } from 'src/store/state';
+import type { Server } from 'src/types/server';
+
+import { useServices } from './useServices';
+
+/** What screens select from between the deletion of the last server and their unmounting. */
+const NO_SERVER_SLICE = createServerSlice({
+  id: '',
+  name: '',
+  baseUrl: '',
+  pin: null,
+  allowSelfSigned: false,
+  refreshSec: 5,
+  away: null,
+  agent: null,
+  linkHost: null,
+  sortOrder: 0,
+  createdAt: 0,
+});
+
+/** Results are compared shallowly, so a selector may return a new array or object. */
+export function useAppStore<Selected>(selector: (state: AppState) => Selected): Selected {
+  return useStore(useServices().store, useShallow(selector));
+}
+
+export function useActiveSlice<Selected>(selector: (slice: ServerSlice) => Selected): Selected {
+  return useAppStore(state =>
+    selector(state.slices[selectActiveServerId(state) ?? ''] ?? NO_SERVER_SLICE),
+  );
+}
+
+export function useActiveServerId(): string {
+  return useActiveSlice(slice => slice.server.id);
+}
+
+export function useIsOnline(): boolean {
+  return useActiveSlice(slice => slice.cache.connection.status === 'online');
+}
+
+export function useServers(): Server[] {
+  return useAppStore(selectServers);
+}
