@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING, useTheme } from 'src/theme';
+
+import { IconButton } from '../IconButton';
+import { InputCapsule, type InputCapsuleProps } from '../InputCapsule';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+
+interface FormFieldProps<Values extends FieldValues> extends InputCapsuleProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  hint?: string;
+  /** Masks the text and adds a button that reveals it. */
+  isSecret?: boolean;
+}
+
+export function FormField<Values extends FieldValues>(props: FormFieldProps<Values>) {
+  const { control, name, hint, isSecret, onBlur, ...inputProps } = props;
+  const { t } = useTranslation();
+  const errorColor = useTheme().tones.red.ink;
+  const { field, fieldState } = useController({ control, name });
+  const [isRevealed, setIsRevealed] = useState(false);
+  const error = fieldState.error?.message;
+
+  const revealButton = isSecret && (
+    <IconButton
+      icon={isRevealed ? 'visibility-off' : 'visibility'}
+      label={t(isRevealed ? 'serverForm.hideSecret' : 'serverForm.showSecret', {
+        field: props.label,
+      })}
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  );
+  return (
+    <Column gap="xs">
+      <Text variant="small" emphasis="muted" aria-hidden style={styles.note}>
+        {props.label}
+      </Text>
+      <InputCapsule
+        ref={field.ref}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={() => {
+          field.onBlur();
+          onBlur?.();
+        }}
+        hasError={error !== undefined}
+        secureTextEntry={isSecret && !isRevealed}
+        isLeftToRight={isSecret || props.inputMode === 'url'}
+        accessory={field.value ? revealButton : null}
+        {...inputProps}
+      />
+      {error ? (
+        <Text
+          variant="caption"
+          color={errorColor}
+          role="alert"
+          aria-live="polite"
+          style={styles.note}
+        >
+          {error}
+        </Text>
+      ) : null}
+      {hint ? (
+        <Text variant="caption" emphasis="faint" style={styles.note}>
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: SPACING.xs } });

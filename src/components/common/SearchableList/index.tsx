@@ -1,0 +1,154 @@
+import {
+  type ComponentType,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useListSelection } from 'src/hooks/useAppNavigation';
+import { useLocalizer } from 'src/hooks/useLocalizer';
+import { SPACING } from 'src/theme';
+
+import { CardList } from '../CardList';
+import { FilterChips } from '../FilterChips';
+import { IconButton } from '../IconButton';
+import { InputCapsule } from '../InputCapsule';
+import { MissingRightBanner } from '../MissingRightBanner';
+import { Notice } from '../Notice';
+import { Panes } from '../Panes';
+import { PartStatus, useHasRecords } from '../PartStatus';
+import { useRefreshControl } from '../ScrollPage';
+import { countMatches, type ListFilter, searchItems } from './viewModel';
+
+const TAB_BY_PART = { containers: 'Containers', vms: 'Vms' } as const;
+
+export interface RecordRowProps<Item> {
+  item: Item;
+  isSelected: boolean;
+  onSelect(name: string): void;
+}
+
+interface SearchableListProps<Item> {
+  part: keyof typeof TAB_BY_PART;
+  items: Item[];
+  /** The first is the default. */
+  filters: [ListFilter<Item>, ...ListFilter<Item>[]];
+  searchLabel: string;
+  getSearchText(item: Item): string;
+  RowComponent: ComponentType<RecordRowProps<Item>>;
+  DetailComponent: ComponentType<{ name: string }>;
+  emptyNotice: ReactNode;
+  /** Above the rows. */
+  banner?: ReactNode;
+}
+
+function getName(item: { name: string }): string {
+  return item.name;
+}
+
+/** The Containers and VMs tabs: search, filter chips and cards by name, beside a detail on a tablet. */
+export function SearchableList<Item extends { name: string }>(props: SearchableListProps<Item>) {
+  const { part, items, filters, searchLabel, getSearchText, RowComponent, DetailComponent } = props;
+  const { t, format } = useLocalizer();
+  const hasRecords = useHasRecords(part);
+  const [query, setQuery] = useState('');
+  const [filterValue, setFilterValue] = useState(filters[0].value);
+  const filter = filters.find(each => each.value === filterValue) ?? filters[0];
+  // The typed character is drawn first, and the rows follow.
+  const deferredQuery = useDeferredValue(query);
+
+  const sortedItems = useMemo(
+    () =>
+      hasRecords
+        ? [...items].sort((first, second) => format.compareNames(first.name, second.name))
+        : [],
+    [items, hasRecords, format],
+  );
+  const foundItems = useMemo(
+    () => searchItems(sortedItems, deferredQuery, getSearchText),
+    [sortedItems, deferredQuery, getSearchText],
+  );
+  const visibleItems = useMemo(() => foundItems.filter(filter.matches), [foundItems, filter]);
+  const hasItems = sortedItems.length > 0;
+
+  const { selectedName, selectName } = useListSelection(TAB_BY_PART[part], sortedItems[0]?.name);
+  const renderItem = useCallback(
+    (item: Item) => (
+      <RowComponent item={item} isSelected={item.name === selectedName} onSelect={selectName} />
+    ),
+    [RowComponent, selectedName, selectName],
+  );
+
+  function clearSearchAndFilter() {
+    setQuery('');
+    setFilterValue(filters[0].value);
+  }
+
+  const header = (
+    <>
+      {hasItems && (
+        <FilterChips
+          options={countMatches(foundItems, filters)}
+          selectedValue={filter.value}
+          onSelect={setFilterValue}
+        />
+      )}
+      <PartStatus part={part} skeleton={{ body: 'cards' }} />
+      {hasItems && <MissingRightBanner resource={part} />}
+      {hasItems ? props.banner : hasRecords && props.emptyNotice}
+      {hasItems && visibleItems.length === 0 && (
+        <Notice
+          icon="search-off"
+          title={t('common.noMatches')}
+          hint={t('common.noMatchesHint')}
+          actions={[{ label: t('common.clear'), onPress: clearSearchAndFilter }]}
+        />
+      )}
+    </>
+  );
+  return (
+    <Panes
+      detail={
+        hasItems && selectedName && <DetailComponent key={selectedName} name={selectedName} />
+      }
+    >
+      {hasItems && (
+        // Outside the list, where a change of rows cannot take the keyboard away.
+        <View style={styles.search}>
+          <InputCapsule
+            icon="search"
+            role="searchbox"
+            label={searchLabel}
+            placeholder={searchLabel}
+            enterKeyHint="search"
+            value={query}
+            onChangeText={setQuery}
+            accessory={
+              query ? (
+                <IconButton
+                  icon="close"
+                  label={t('common.clearSearch')}
+                  onPress={() => setQuery('')}
+                />
+              ) : null
+            }
+          />
+        </View>
+      )}
+      <CardList
+        items={visibleItems}
+        getKey={getName}
+        renderItem={renderItem}
+        header={header}
+        refreshControl={useRefreshControl()}
+      />
+    </Panes>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});

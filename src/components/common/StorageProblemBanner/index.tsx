@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppStore } from 'src/hooks/useAppStore';
+
+import { Banner } from '../Banner';
+
+/** Problems with the phone's own storage. */
+export function StorageProblemBanner() {
+  const { t } = useTranslation();
+  const hasWriteError = useAppStore(state => state.hasWriteError);
+  const hasCorruptServer = useAppStore(state => state.loadError === 'corrupt_server');
+  return (
+    <>
+      {hasWriteError && <Banner tone="red" message={t('connection.writeFailed')} />}
+      {hasCorruptServer && <Banner tone="amber" message={t('connection.corruptServer')} />}
+    </>
+  );
+}

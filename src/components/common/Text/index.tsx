@@ -1,0 +1,43 @@
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useLocalizer } from 'src/hooks/useLocalizer';
+import { usesLatinScript } from 'src/i18n/languages';
+import { buildTextStyles, type TextVariant, useTheme } from 'src/theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  emphasis?: 'text' | 'muted' | 'faint';
+  /** A theme colour that replaces `emphasis`. */
+  color?: string;
+}
+
+export function useTextStyles() {
+  return usesLatinScript(useLocalizer().language) ? poppinsStyles : systemFontStyles;
+}
+
+export function Text({ variant = 'body', emphasis = 'text', color, style, ...props }: TextProps) {
+  const theme = useTheme();
+  const isRightToLeft = useLocalizer().isRightToLeft && variant !== 'mono';
+  return (
+    <NativeText
+      style={[
+        useTextStyles()[variant],
+        isRightToLeft ? styles.rightToLeft : styles.leftToRight,
+        { color: color ?? theme[emphasis] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const poppinsStyles = StyleSheet.create(buildTextStyles(true));
+const systemFontStyles = StyleSheet.create(buildTextStyles(false));
+
+// Text in a row wraps instead of overflowing.
+const WRAPPING = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+
+const styles = StyleSheet.create({
+  leftToRight: { ...WRAPPING, writingDirection: 'ltr' },
+  rightToLeft: { ...WRAPPING, writingDirection: 'rtl' },
+});
