@@ -22,6 +22,7 @@ const ABSENT_UPS_INTERVAL_MS = 10 * MINUTE_MS;
 /** What the screen in view needs beyond the routine check. */
 export interface DataNeeds {
   containerDetails?: boolean;
+  containerUsage?: boolean;
   networkDutyCycle?: number;
   part?: OnDemandPart;
   agentTopics?: AgentTopic[];
@@ -56,16 +57,23 @@ function useChecks(serverId: string, needsContainerDetails: boolean): boolean {
   return isSuccess && status === 'online';
 }
 
+/** Reads ids and links as soon as a screen needs them, instead of at the next tick. */
 function useContainerDetails(serverId: string, isEnabled: boolean): void {
   const services = useServices();
-  const hasUsageStream = useActiveSlice(slice => slice.cache.capabilities?.containerUsage);
   useEffect(() => {
-    if (!isEnabled) {
-      return undefined;
+    if (isEnabled) {
+      void checkServer(services, serverId, { scope: 'containers' });
     }
-    void checkServer(services, serverId, { scope: 'containers' });
-    return hasUsageStream ? watchContainerUsage(services, serverId) : undefined;
-  }, [services, serverId, isEnabled, hasUsageStream]);
+  }, [services, serverId, isEnabled]);
+}
+
+function useContainerUsage(serverId: string, isEnabled: boolean): void {
+  const services = useServices();
+  const hasStream = useActiveSlice(slice => slice.cache.capabilities?.containerUsage);
+  useEffect(
+    () => (isEnabled && hasStream ? watchContainerUsage(services, serverId) : undefined),
+    [services, serverId, isEnabled, hasStream],
+  );
 }
 
 function useNetworkRate(serverId: string, dutyCycle: number | undefined): void {
@@ -122,6 +130,7 @@ export function useServerPolling(serverId: string, screenNeeds: DataNeeds): void
   const isConnected = useChecks(serverId, screenNeeds.containerDetails ?? false);
   const needs = isConnected ? screenNeeds : {};
   useContainerDetails(serverId, needs.containerDetails ?? false);
+  useContainerUsage(serverId, needs.containerUsage ?? false);
   useNetworkRate(serverId, needs.networkDutyCycle);
   usePart(serverId, 'ups', needs.part);
   usePart(serverId, 'shares', needs.part);

@@ -87,6 +87,13 @@ export function createFormatter({ t, localeTag, dateLocale, uses24HourClock }: F
         ? new Date(ts).toLocaleTimeString(localeTag, timeOptions)
         : new Date(ts).toLocaleString(localeTag, { ...dayOptions, ...timeOptions }),
 
+    /** `value` is 24-hour "HH:MM". */
+    timeOfDay: (value: string) =>
+      new Date(`2000-01-01T${value}:00Z`).toLocaleTimeString(localeTag, {
+        ...timeOptions,
+        timeZone: 'UTC',
+      }),
+
     age: (ts: number, now: number): string =>
       now - ts < MINUTE_MS
         ? t('common.justNow')

@@ -18,6 +18,9 @@ export function joinSpoken(parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }
 
-export function describeFigure(t: TFunction, { label, value }: Figure): string {
-  return t('common.labelledValue', { label, value: value ?? t('common.notReported') });
+export function describeFigure(t: TFunction, { label, value, placeholder }: Figure): string {
+  return t('common.labelledValue', {
+    label,
+    value: value ?? placeholder ?? t('common.notReported'),
+  });
 }

@@ -18,6 +18,8 @@ export interface Figure {
   label: string;
   /** Null shows "Not reported". */
   value: string | null;
+  /** Shown in place of "Not reported" while `value` is null. */
+  placeholder?: string;
   tone?: Tone;
 }
 
@@ -43,8 +45,6 @@ export interface Plot {
 
 export interface Tile extends Fact {
   tone: Tone;
-  /** Shown in place of "Not reported" while `value` is null. */
-  placeholder?: string;
   unit?: string;
   secondFigure?: { value: string; unit: string };
   caption?: string;
@@ -59,6 +59,8 @@ export interface Confirmation {
   confirmLabel: string;
   /** A second way to go ahead, shown below the first. */
   alternativeLabel?: string;
+  /** For a confirmation in which "Cancel" would be ambiguous. */
+  cancelLabel?: string;
   isDestructive?: boolean;
 }
 

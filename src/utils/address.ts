@@ -1,6 +1,6 @@
 import type { Address, ServerDraft } from 'src/types/server';
 
-import { isLocalUrl, parseWebUrl } from './hosts';
+import { isLocalUrl, parseWebUrl, resolvesToLocalNetwork } from './hosts';
 import { cleanPastedText, normalizeDigits } from './text';
 
 const MAX_ADDRESS_LENGTH = 2048;
@@ -97,4 +97,9 @@ export function parseAgentAddress(input: string): ParsedAddress {
 
 export function listAddresses({ baseUrl, pin, away, agent }: ServerDraft): Address[] {
   return [{ baseUrl, pin }, away, agent].filter(address => address !== null);
+}
+
+/** Such a server is unreachable whenever its owner leaves home. */
+export function hasOnlyLocalAddresses({ baseUrl, away }: ServerDraft): boolean {
+  return resolvesToLocalNetwork(baseUrl) && (!away || resolvesToLocalNetwork(away.baseUrl));
 }

@@ -28,7 +28,11 @@ function ConfirmationSheet(props: Confirmation & { onChoose(choice: Choice): voi
       {alternativeLabel ? (
         <Button label={alternativeLabel} variant="second" onPress={() => onChoose('alternative')} />
       ) : null}
-      <Button label={t('common.cancel')} variant="second" onPress={() => onChoose(null)} />
+      <Button
+        label={props.cancelLabel ?? t('common.cancel')}
+        variant="second"
+        onPress={() => onChoose(null)}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from 'src/hooks/useLayout';
 import { joinSpoken } from 'src/i18n/phrases';
-import { defineStyles, SHADOWS, SPACING, useTheme } from 'src/theme';
+import { defineStyles, RADII, SHADOWS, SPACING, useTheme } from 'src/theme';
 import type { Figure, IconName, Tone } from 'src/types/presentation';
 
 import { Card } from '../Card';
@@ -84,11 +84,24 @@ export function TitleRow({ title, hint, ...frameProps }: TitleRowProps) {
   );
 }
 
-export function LinkRow({ onPress, ...rowProps }: TitleRowProps & { onPress(): void }) {
+interface LinkRowProps extends TitleRowProps {
+  /** Marks the row whose content the detail pane shows. */
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+export function LinkRow({ isSelected, onPress, ...rowProps }: LinkRowProps) {
+  const styles = useStyles();
   const chevron = <Icon name="chevron-right" size={22} color={useTheme().faint} />;
   return (
-    <Touchable label={joinSpoken([rowProps.title, rowProps.hint])} onPress={onPress} isLarge>
-      <TitleRow accessory={chevron} {...rowProps} />
+    <Touchable
+      label={joinSpoken([rowProps.title, rowProps.hint])}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      isLarge
+      style={isSelected && styles.selected}
+    >
+      <TitleRow tone={isSelected ? 'green' : undefined} accessory={chevron} {...rowProps} />
     </Touchable>
   );
 }
@@ -118,5 +131,11 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRow
 const useStyles = defineStyles(theme => ({
   card: { gap: 0, paddingVertical: SPACING.xs, boxShadow: SHADOWS.low },
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: theme.line },
+  selected: {
+    marginHorizontal: -SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.inset,
+    backgroundColor: theme.tones.green.tint,
+  },
   row: { paddingVertical: SPACING.md },
 }));

@@ -14,13 +14,13 @@ export function Figures({ figures }: { figures: Figure[] }) {
   const minWidth = `${Math.floor(90 / figures.length)}%` as const;
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value, tone }) => (
+      {figures.map(({ label, value, placeholder, tone }) => (
         <View key={label} style={[styles.figure, { minWidth }]}>
           <Text variant="caption" emphasis="muted">
             {label}
           </Text>
           {value === null ? (
-            <Text emphasis="faint">{t('common.notReported')}</Text>
+            <Text emphasis="faint">{placeholder ?? t('common.notReported')}</Text>
           ) : (
             <Text variant="bodyStrong" color={tone && tones[tone].ink}>
               {value}

@@ -15,17 +15,22 @@ import { InputCapsule, type InputCapsuleProps } from '../InputCapsule';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 
+const STORED_VALUE_MASK = '••••••••••••';
+
 interface FormFieldProps<Values extends FieldValues> extends InputCapsuleProps {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   hint?: string;
   /** Masks the text and adds a button that reveals it. */
   isSecret?: boolean;
+  /** Says that leaving the field empty keeps a stored secret. */
+  hasStoredValue?: boolean;
 }
 
 export function FormField<Values extends FieldValues>(props: FormFieldProps<Values>) {
-  const { control, name, hint, isSecret, onBlur, ...inputProps } = props;
+  const { control, name, hint, isSecret, hasStoredValue, onBlur, ...inputProps } = props;
   const { t } = useTranslation();
+  const note = hasStoredValue ? t('serverForm.secretStored') : hint;
   const errorColor = useTheme().tones.red.ink;
   const { field, fieldState } = useController({ control, name });
   const [isRevealed, setIsRevealed] = useState(false);
@@ -53,6 +58,7 @@ export function FormField<Values extends FieldValues>(props: FormFieldProps<Valu
           field.onBlur();
           onBlur?.();
         }}
+        placeholder={hasStoredValue ? STORED_VALUE_MASK : undefined}
         hasError={error !== undefined}
         secureTextEntry={isSecret && !isRevealed}
         isLeftToRight={isSecret || props.inputMode === 'url'}
@@ -70,9 +76,9 @@ export function FormField<Values extends FieldValues>(props: FormFieldProps<Valu
           {error}
         </Text>
       ) : null}
-      {hint ? (
+      {note ? (
         <Text variant="caption" emphasis="faint" style={styles.note}>
-          {hint}
+          {note}
         </Text>
       ) : null}
     </Column>

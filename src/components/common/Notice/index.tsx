@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from 'src/theme';
@@ -37,6 +38,18 @@ export function Notice({ icon, tone, title, hint, actions }: NoticeProps) {
         </Row>
       )}
     </Card>
+  );
+}
+
+export function NoMatchesNotice({ onClear }: { onClear(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      icon="search-off"
+      title={t('common.noMatches')}
+      hint={t('common.noMatchesHint')}
+      actions={[{ label: t('common.clear'), onPress: onClear }]}
+    />
   );
 }
 

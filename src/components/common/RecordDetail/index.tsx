@@ -1,17 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { openTab, useAppNavigation, useRouteParams } from 'src/hooks/useAppNavigation';
-import { useActiveSlice } from 'src/hooks/useAppStore';
 import { useLayout } from 'src/hooks/useLayout';
-import type { PartName } from 'src/types/cache';
 import type { ListTab } from 'src/types/navigation';
 
-import { Header } from '../Header';
+import { MissingRightBanner } from '../MissingRightBanner';
 import { Notice } from '../Notice';
 import { PartStatus, useHasRecords } from '../PartStatus';
-import { Screen } from '../Screen';
+import { ServerScreen } from '../ServerScreen';
 import { ScrollPage, useRefreshControl } from '../ScrollPage';
 import { Text } from '../Text';
 
@@ -22,7 +20,7 @@ export function RemovedNotice() {
 
 interface RecordDetailProps {
   name: string;
-  part: PartName;
+  part: 'array' | 'containers' | 'vms';
   /** Undefined when the server no longer has the record. */
   children: ReactNode;
 }
@@ -40,6 +38,7 @@ export function RecordDetail({ name, part, children }: RecordDetailProps) {
       ) : (
         <PartStatus part={part} skeleton={{ hasHero: true, body: 'rows' }} />
       )}
+      {!isTablet && part !== 'array' && <MissingRightBanner resource={part} />}
       {hasRecords && (children ?? <RemovedNotice />)}
     </ScrollPage>
   );
@@ -47,14 +46,14 @@ export function RecordDetail({ name, part, children }: RecordDetailProps) {
 
 interface RecordScreenProps {
   tab: ListTab;
-  renderDetail(name: string): ReactNode;
+  DetailComponent: ComponentType<{ name: string }>;
 }
 
 /** A record on a phone. When the window widens, the record moves into its tab's detail pane. */
-export function RecordScreen({ tab, renderDetail }: RecordScreenProps) {
+export function RecordScreen({ tab, DetailComponent }: RecordScreenProps) {
   const navigation = useAppNavigation();
   const record = useRouteParams<'DiskDetail' | 'ContainerDetail' | 'VmDetail'>();
-  const serverName = useActiveSlice(slice => slice.server.name);
+
   const { isTablet } = useLayout();
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -63,9 +62,8 @@ export function RecordScreen({ tab, renderDetail }: RecordScreenProps) {
     }
   }, [isTablet, isFocused, navigation, tab, record]);
   return (
-    <Screen>
-      <Header title={record.name} caption={serverName} onBack={navigation.goBack} />
-      {renderDetail(record.name)}
-    </Screen>
+    <ServerScreen title={record.name}>
+      <DetailComponent name={record.name} />
+    </ServerScreen>
   );
 }

@@ -17,7 +17,7 @@ import { FilterChips } from '../FilterChips';
 import { IconButton } from '../IconButton';
 import { InputCapsule } from '../InputCapsule';
 import { MissingRightBanner } from '../MissingRightBanner';
-import { Notice } from '../Notice';
+import { NoMatchesNotice } from '../Notice';
 import { Panes } from '../Panes';
 import { PartStatus, useHasRecords } from '../PartStatus';
 import { useRefreshControl } from '../ScrollPage';
@@ -41,7 +41,7 @@ interface SearchableListProps<Item> {
   RowComponent: ComponentType<RecordRowProps<Item>>;
   DetailComponent: ComponentType<{ name: string }>;
   emptyNotice: ReactNode;
-  /** Above the rows. */
+  /** Above the rows, unless the detail pane, which says the same, is beside them. */
   banner?: ReactNode;
 }
 
@@ -98,15 +98,9 @@ export function SearchableList<Item extends { name: string }>(props: SearchableL
       )}
       <PartStatus part={part} skeleton={{ body: 'cards' }} />
       {hasItems && <MissingRightBanner resource={part} />}
-      {hasItems ? props.banner : hasRecords && props.emptyNotice}
-      {hasItems && visibleItems.length === 0 && (
-        <Notice
-          icon="search-off"
-          title={t('common.noMatches')}
-          hint={t('common.noMatchesHint')}
-          actions={[{ label: t('common.clear'), onPress: clearSearchAndFilter }]}
-        />
-      )}
+      {hasItems && !selectedName && props.banner}
+      {hasRecords && !hasItems && props.emptyNotice}
+      {hasItems && visibleItems.length === 0 && <NoMatchesNotice onClear={clearSearchAndFilter} />}
     </>
   );
   return (

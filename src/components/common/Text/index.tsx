@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useLocalizer } from 'src/hooks/useLocalizer';
-import { usesLatinScript } from 'src/i18n/languages';
+import { type LanguageTag, usesLatinScript } from 'src/i18n/languages';
 import { buildTextStyles, type TextVariant, useTheme } from 'src/theme';
 
 interface TextProps extends NativeTextProps {
@@ -9,19 +9,29 @@ interface TextProps extends NativeTextProps {
   emphasis?: 'text' | 'muted' | 'faint';
   /** A theme colour that replaces `emphasis`. */
   color?: string;
+  /** For text in a language other than the app's. */
+  language?: LanguageTag;
 }
 
-export function useTextStyles() {
-  return usesLatinScript(useLocalizer().language) ? poppinsStyles : systemFontStyles;
+export function useTextStyles(language?: LanguageTag) {
+  const appLanguage = useLocalizer().language;
+  return usesLatinScript(language ?? appLanguage) ? poppinsStyles : systemFontStyles;
 }
 
-export function Text({ variant = 'body', emphasis = 'text', color, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  emphasis = 'text',
+  color,
+  language,
+  style,
+  ...props
+}: TextProps) {
   const theme = useTheme();
   const isRightToLeft = useLocalizer().isRightToLeft && variant !== 'mono';
   return (
     <NativeText
       style={[
-        useTextStyles()[variant],
+        useTextStyles(language)[variant],
         isRightToLeft ? styles.rightToLeft : styles.leftToRight,
         { color: color ?? theme[emphasis] },
         style,

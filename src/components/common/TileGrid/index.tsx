@@ -4,9 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from 'src/hooks/useLayout';
 import { SPACING } from 'src/theme';
 
+interface TileGridProps {
+  maxColumnCount?: number;
+  children: ReactNode;
+}
+
 /** Tiles of a last, incomplete row share its width. */
-export function TileGrid({ children }: { children: ReactNode }) {
-  const flexBasis = `${Math.floor(100 / useLayout().tileColumnCount)}%` as const;
+export function TileGrid({ maxColumnCount = Infinity, children }: TileGridProps) {
+  const columnCount = Math.min(useLayout().tileColumnCount, maxColumnCount);
+  const flexBasis = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <View style={styles.grid}>
       {Children.map(

@@ -1,8 +1,7 @@
 import type { AlertEvent } from 'src/types/alerts';
 import type { Problem } from 'src/types/problem';
 import type { CheckResult, CheckSource, Reading } from 'src/types/reading';
-import type { Server } from 'src/types/server';
-import { resolvesToLocalNetwork } from 'src/utils/hosts';
+import { hasOnlyLocalAddresses } from 'src/utils/address';
 import { MINUTE_MS } from 'src/utils/time';
 
 import { isNoAnswer, suggestsOtherNetwork } from '../../problems';
@@ -16,10 +15,6 @@ const KEY_PREFIX = 'outage:';
 
 function createDraft(event: AlertEvent): AlertDraft {
   return { kind: 'unreachable', severity: 'warning', targetId: null, event };
-}
-
-function hasOnlyLocalAddresses({ baseUrl, away }: Server): boolean {
-  return resolvesToLocalNetwork(baseUrl) && (!away || resolvesToLocalNetwork(away.baseUrl));
 }
 
 /** A problem that will not pass without the owner. */
