@@ -1,0 +1,45 @@
+import {
+  Banner,
+  Chart,
+  MetricTile,
+  NotReportedBanner,
+  PartStatus,
+  ScrollPage,
+  ServerScreen,
+  TileGrid,
+  useRefreshControl,
+} from 'src/components/common';
+import { useActiveSlice } from 'src/hooks/useAppStore';
+import { useCurrentTime } from 'src/hooks/useCurrentTime';
+import { useLocalizer } from 'src/hooks/useLocalizer';
+import { isAgentUsable } from 'src/store/agent';
+
+import { buildNetworkView } from './viewModel';
+
+export function NetworkScreen() {
+  const localizer = useLocalizer();
+  const title = localizer.t('dashboard.network');
+  const source = useActiveSlice(({ server, cache, rule }) => ({ server, cache, rule }));
+  const { chart, tiles } = buildNetworkView(localizer, source, useCurrentTime());
+  const isInApi = source.cache.capabilities?.networkCounters ?? false;
+  return (
+    <ServerScreen title={title}>
+      <ScrollPage refreshControl={useRefreshControl()}>
+        <PartStatus part="metrics" skeleton={{ body: 'tiles' }} />
+        {isInApi || isAgentUsable(source) ? (
+          <>
+            <Chart title={localizer.t('network.traffic')} tone="cyan" content={chart} />
+            <TileGrid maxColumnCount={2}>
+              {tiles.map(tile => (
+                <MetricTile key={tile.icon} tile={tile} />
+              ))}
+            </TileGrid>
+            {isInApi && <Banner tone="neutral" message={localizer.t('network.hint')} />}
+          </>
+        ) : (
+          <NotReportedBanner subject={title} isInNewerApi />
+        )}
+      </ScrollPage>
+    </ServerScreen>
+  );
+}
