@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice, NotReportedBanner, Skeleton } from 'src/components/common';
+import { useActiveSlice } from 'src/hooks/useAppStore';
+import type { ContainerLogs } from 'src/monitoring/logs';
+
+interface LogPlaceholderProps {
+  /** Undefined until a read has succeeded, and null when no source has logs. */
+  logs: ContainerLogs | null | undefined;
+  hasFailed: boolean;
+  onRetry(): void;
+}
+
+/** What stands in place of the lines when there are none. */
+export function LogPlaceholder({ logs, hasFailed, onRetry }: LogPlaceholderProps) {
+  const { t } = useTranslation();
+  const isOffline = useActiveSlice(slice => slice.cache.connection.problem !== null);
+  if (logs) {
+    return <Notice icon="subject" title={t('logs.empty')} hint={t('logs.emptyHint')} />;
+  }
+  if (logs === null) {
+    return <NotReportedBanner subject={t('logs.title')} isInNewerApi />;
+  }
+  if (isOffline) {
+    return (
+      <Notice
+        icon="cloud-off"
+        tone="amber"
+        title={t('connection.offlineTitle')}
+        hint={t('logs.offline')}
+      />
+    );
+  }
+  if (hasFailed) {
+    const actions = [{ label: t('common.retry'), onPress: onRetry }];
+    return (
+      <Notice
+        icon="error-outline"
+        tone="red"
+        title={t('logs.failed')}
+        hint={t('parts.failedHint')}
+        actions={actions}
+      />
+    );
+  }
+  return <Skeleton body="lines" />;
+}
