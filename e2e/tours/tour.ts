@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { Nas, NasOptions } from 'dev/nas';
+
+import type { AppDriver } from '../support/appDriver';
+import { createNavigator, type Navigator } from '../support/navigation';
+import { loadTranslator } from '../support/translator';
+
+const TABLET_WIDTH = 768;
+
+export interface TourContext {
+  page: Page;
+  app: AppDriver;
+  ui: Navigator;
+  t: TFunction;
+  startNas(options?: NasOptions): Promise<Nas>;
+  /** Called once for each screen or state. */
+  visit(name: string): Promise<void>;
+  /** A tablet shows a detail in a pane, which has nothing to go back from. */
+  closeDetail(): Promise<void>;
+}
+
+/** A walk through some screens and states, shared by the screenshots and the layout and access tests. */
+export type Tour = (context: TourContext) => Promise<void>;
+
+export interface Appearance {
+  language?: string;
+  theme?: 'light' | 'dark';
+  fontScale?: number;
+}
+
+export async function runTour(
+  tour: Tour,
+  { page, app, startNas }: Pick<TourContext, 'page' | 'app' | 'startNas'>,
+  { language = 'en', theme = 'light', fontScale }: Appearance,
+  visit: TourContext['visit'],
+) {
+  const t = await loadTranslator(language);
+  const ui = createNavigator(page, t);
+  const open: AppDriver['open'] = options =>
+    app.open({ ...options, fontScale, settings: { language, theme, ...options?.settings } });
+  const isTablet = page.viewportSize()!.width >= TABLET_WIDTH;
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await tour({
+    page,
+    app: { ...app, open },
+    ui,
+    t,
+    startNas,
+    closeDetail: async () => (isTablet ? undefined : ui.goBack()),
+    async visit(name) {
+      // Lists and sheets measure themselves over a few frames.
+      for (let frame = 0; frame < 8; frame += 1) {
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+      }
+      await visit(name);
+    },
+  });
+}
