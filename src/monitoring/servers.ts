@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { getSlice, selectServers, updateSlice } from 'src/store/slices';
 import { createServerSlice, type ServerSlice } from 'src/store/state';
+import { removeCorruptServerEntries } from 'src/store/storageFormat';
 import type { Address, Credentials, Server, ServerDraft } from 'src/types/server';
 
 import { readCredentials, removeCredentials, writeCredentials } from './credentials';
@@ -115,6 +116,11 @@ export async function editServer(
         await removeCredentials(device.secrets, serverId);
         applyServer();
       }
+      if (store.getState().hasWriteError) {
+        throw new Error(
+          `The address of server ${serverId} is not stored, so its key is not either`,
+        );
+      }
       await writeCredentials(device.secrets, serverId, credentials);
     }
     applyServer();
@@ -140,4 +146,10 @@ export async function clearOrphanedSecrets({ device, store }: Services): Promise
   if (selectServers(state).length === 0 && state.loadError === null) {
     await device.secrets.clear();
   }
+}
+
+export async function discardCorruptServers({ device, store }: Services): Promise<void> {
+  const serverIds = removeCorruptServerEntries(device.storage);
+  store.setState({ loadError: null });
+  await Promise.allSettled(serverIds.map(serverId => removeCredentials(device.secrets, serverId)));
 }

@@ -107,6 +107,17 @@ function readSlice(storage: KeyValueStorage, server: Server): ServerSlice {
   };
 }
 
+function listServerKeys(storage: KeyValueStorage): string[] {
+  return storage.getAllKeys().filter(key => SERVER_KEY_PREFIX.exec(key)?.[0] === key);
+}
+
+/** Returns the ids of the removed servers. Their other entries go as orphans at the next launch. */
+export function removeCorruptServerEntries(storage: KeyValueStorage): string[] {
+  const corruptKeys = listServerKeys(storage).filter(key => !readEntry(storage, key, serverSchema));
+  corruptKeys.forEach(key => storage.remove(key));
+  return corruptKeys.map(key => key.replace('server.', ''));
+}
+
 /** A corrupt entry costs that entry alone. */
 export function readState(storage: KeyValueStorage): AppState {
   const state: AppState = {
@@ -119,11 +130,12 @@ export function readState(storage: KeyValueStorage): AppState {
     return { ...state, loadError: 'newer_format' };
   }
 
-  state.settings = readEntry(storage, 'settings', settingsSchema) ?? DEFAULT_SETTINGS;
-  for (const key of storage.getAllKeys()) {
-    if (SERVER_KEY_PREFIX.exec(key)?.[0] !== key) {
-      continue;
-    }
+  state.settings = readEntry(storage, 'settings', settingsSchema) ?? {
+    ...DEFAULT_SETTINGS,
+    // The lock may have been on. On a phone with no passcode it turns itself off again.
+    biometricLock: storage.getString('settings') !== undefined,
+  };
+  for (const key of listServerKeys(storage)) {
     const server = readEntry(storage, key, serverSchema);
     if (server) {
       state.slices[server.id] = readSlice(storage, server);

@@ -4,7 +4,13 @@ import { ADMIN_KEY, AGENT_TOKEN, BELFRY_KEY, SCOPED_KEY, VIEWER_KEY } from 'dev/
 import { refreshAgent } from 'src/monitoring/agent';
 import { checkServer } from 'src/monitoring/check';
 import { readCredentials } from 'src/monitoring/credentials';
-import { addServer, clearOrphanedSecrets, deleteServer, editServer } from 'src/monitoring/servers';
+import {
+  addServer,
+  clearOrphanedSecrets,
+  deleteServer,
+  discardCorruptServers,
+  editServer,
+} from 'src/monitoring/servers';
 import { selectActiveServerId, selectServers } from 'src/store/slices';
 import { EMPTY_CACHE } from 'src/types/cache';
 
@@ -174,4 +180,30 @@ test('no secret reaches storage, the store or a notification', async () => {
   expect(JSON.stringify([outputs, app.delivered])).not.toMatch(
     new RegExp([ADMIN_KEY, AGENT_TOKEN, PROXY_HEADER.value].join('|')),
   );
+});
+
+describe('storage faults', () => {
+  test('on a full disk, the key of a new host is not stored beside the old address', async () => {
+    const app = await createTestApp();
+    app.device.storage.setFailing(true);
+    const edit = applyEdit(app, { baseUrl: 'http://other.test' }, NEW_CREDENTIALS);
+    await expect(edit).rejects.toThrow('is not stored');
+    expect(await readKey(app)).toBeNull();
+  });
+
+  test('a discarded corrupt server leaves no key and no error at the next launch', async () => {
+    const app = await createTestApp();
+    app.device.storage.set(`server.${app.serverId}`, '{');
+    app.restart();
+    await discardCorruptServers(app.services);
+    app.restart();
+    expect([app.store.getState().loadError, await readKey(app)]).toEqual([null, null]);
+  });
+
+  test('corrupt settings turn the lock on, since it may have been on', async () => {
+    const app = await createTestApp();
+    app.device.storage.set('settings', '{');
+    app.restart();
+    expect(app.store.getState().settings.biometricLock).toBe(true);
+  });
 });
