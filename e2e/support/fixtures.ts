@@ -3,6 +3,8 @@ import { test as base, expect } from '@playwright/test';
 import { type Nas, type NasOptions, startNas as startStandIn } from 'dev/nas';
 
 import { type AppDriver, createAppDriver } from './appDriver';
+import { createNavigator, type Navigator } from './navigation';
+import { loadTranslator } from './translator';
 
 interface Fixtures {
   /** Options of the default `nas`, for `test.use`. */
@@ -11,6 +13,8 @@ interface Fixtures {
   startNas(options?: NasOptions): Promise<Nas>;
   nas: Nas;
   app: AppDriver;
+  /** Finds controls by their English labels. */
+  ui: Navigator;
 }
 
 export const test = base.extend<Fixtures>({
@@ -50,6 +54,10 @@ export const test = base.extend<Fixtures>({
 
   async app({ page }, provide) {
     await provide(createAppDriver(page));
+  },
+
+  async ui({ page }, provide) {
+    await provide(createNavigator(page, await loadTranslator('en')));
   },
 });
 

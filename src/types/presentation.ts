@@ -48,6 +48,8 @@ export interface Tile extends Fact {
   unit?: string;
   secondFigure?: { value: string; unit: string };
   caption?: string;
+  /** Keeps the room of two figures and a plot, so that their arrival moves nothing. */
+  isTall?: boolean;
   plot?: Plot;
   bar?: { pct: number; tone: Tone };
 }

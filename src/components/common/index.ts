@@ -21,7 +21,7 @@ export * from './ListCard';
 export * from './Mark';
 export * from './MetricTile';
 export * from './MissingRightBanner';
-export * from './NotReportedBanner';
+export * from './NotReported';
 export * from './Notice';
 export * from './Panes';
 export * from './PartStatus';

@@ -64,7 +64,7 @@ export function ListCard({ content, isSelected, onPress, children }: ListCardPro
               </View>
             </View>
           )}
-          <Column gap="xxs" isFlexible>
+          <Column gap="xs" isFlexible>
             <Row gap="xs" isWrapping isSpread>
               <Text variant="bodyStrong">{name}</Text>
               <StateChip {...state} />
@@ -74,15 +74,15 @@ export function ListCard({ content, isSelected, onPress, children }: ListCardPro
                 {caption}
               </Text>
             ) : null}
+            {badges.length > 0 && (
+              <Row gap="xs" isWrapping>
+                {badges.map(badge => (
+                  <StateChip key={badge.label} {...badge} />
+                ))}
+              </Row>
+            )}
           </Column>
         </Row>
-        {badges.length > 0 && (
-          <Row gap="sm" isWrapping>
-            {badges.map(badge => (
-              <StateChip key={badge.label} {...badge} />
-            ))}
-          </Row>
-        )}
         {figures.length > 0 && <Figures figures={figures} />}
         {bar && <Bar key={name} {...bar} />}
       </Touchable>

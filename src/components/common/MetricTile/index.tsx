@@ -15,7 +15,7 @@ import { Touchable } from '../Touchable';
 
 function TileFigure({ value, unit }: { value: string | null; unit?: string }) {
   return (
-    <Row isWrapping style={styles.figure}>
+    <View style={styles.figure}>
       <Text variant="figure" emphasis={value === null ? 'faint' : 'text'}>
         {value ?? '—'}
       </Text>
@@ -24,7 +24,7 @@ function TileFigure({ value, unit }: { value: string | null; unit?: string }) {
           {unit}
         </Text>
       ) : null}
-    </Row>
+    </View>
   );
 }
 
@@ -44,7 +44,10 @@ export function MetricTile({ tile, onPress }: { tile: Tile; onPress?(): void }) 
   ]);
 
   const card = (
-    <Card wash={isReported ? { tone, opacity: WASH_OPACITY.tile } : undefined} style={styles.card}>
+    <Card
+      wash={isReported ? { tone, opacity: WASH_OPACITY.tile } : undefined}
+      style={[styles.card, tile.isTall && styles.tall]}
+    >
       <Row gap="sm">
         <IconBox name={icon} tone={tone} size={34} />
         <Text variant="caption" emphasis="muted">
@@ -77,6 +80,13 @@ export function MetricTile({ tile, onPress }: { tile: Tile; onPress?(): void }) 
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  card: { flexGrow: 1, minHeight: 128, gap: SPACING.sm, padding: SPACING.md },
-  figure: { alignItems: 'baseline', rowGap: 0, columnGap: SPACING.xs + SPACING.xxs },
+  card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
+  tall: { minHeight: 161 },
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    rowGap: 0,
+    columnGap: SPACING.xs + SPACING.xxs,
+  },
 });

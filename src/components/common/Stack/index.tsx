@@ -15,7 +15,16 @@ interface RowProps extends StackProps {
 }
 
 export function Column({ gap = 'md', isFlexible, style, ...props }: StackProps) {
-  return <View style={[{ gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...props} />;
+  return (
+    <View
+      style={[
+        { rowGap: SPACING[gap], columnGap: SPACING[gap] },
+        isFlexible && styles.flexible,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 export function Row({ isWrapping, isSpread, style, ...props }: RowProps) {

@@ -13,6 +13,7 @@ import {
   Section,
   StorageProblemBanner,
   TileGrid,
+  Touchable,
   useRefreshControl,
 } from 'src/components/common';
 import { openTab, useAppNavigation } from 'src/hooks/useAppNavigation';
@@ -32,7 +33,7 @@ import {
   buildUptimeTile,
   type DashboardSource,
 } from './tilesViewModel';
-import { buildArrayHero, buildSystemFacts } from './viewModel';
+import { buildArrayHero, buildSystemFacts, describeHero } from './viewModel';
 
 const WIDE_PAGE_WIDTH = 1280;
 
@@ -74,16 +75,23 @@ function SystemFacts({ system }: { system: SystemInfo }) {
 
 export function DashboardScreen() {
   const localizer = useLocalizer();
+  const navigation = useAppNavigation();
   const { isWide } = useLayout();
   const source = useActiveSlice(({ server, cache, rule }) => ({ server, cache, rule }));
   const { connection, system, samples } = source.cache;
   const heroContent = buildArrayHero(localizer, source.cache);
 
   const hero = heroContent && (
-    <Hero
-      {...heroContent}
-      pulseKey={connection.status === 'online' ? connection.lastSeenAt : null}
-    />
+    <Touchable
+      label={describeHero(heroContent)}
+      onPress={() => openTab(navigation, 'Storage')}
+      isLarge
+    >
+      <Hero
+        {...heroContent}
+        pulseKey={connection.status === 'online' ? connection.lastSeenAt : null}
+      />
+    </Touchable>
   );
   const tiles = samples.length > 0 && <Tiles source={source} />;
   const facts = system && <SystemFacts system={system} />;

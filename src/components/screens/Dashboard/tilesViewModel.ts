@@ -70,6 +70,7 @@ function describeRates({ t, format }: Localizer, source: DashboardSource, spec: 
   if (inRate !== null && outRate !== null) {
     return {
       value: inRate,
+      isTall: true,
       unit: spec.inLabel,
       secondFigure: { value: outRate, unit: spec.outLabel },
       plot: buildRatePlot(getSampleSource(source), spec.readIn, spec.readOut),
@@ -77,7 +78,11 @@ function describeRates({ t, format }: Localizer, source: DashboardSource, spec: 
   }
   if (spec.isInApi || isAgentUsable(source)) {
     const isMeasuring = !connection.problem && parts.metrics.state === 'ok';
-    return { value: null, placeholder: isMeasuring ? t('common.measuring') : undefined };
+    return {
+      value: null,
+      placeholder: isMeasuring ? t('common.measuring') : undefined,
+      isTall: true,
+    };
   }
   return {
     value: null,

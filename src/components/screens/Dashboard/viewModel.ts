@@ -1,6 +1,6 @@
 import type { HeroContent } from 'src/components/common';
 import type { Localizer } from 'src/i18n/localization';
-import { formatKnown, joinCaption } from 'src/i18n/phrases';
+import { formatKnown, joinCaption, joinSpoken } from 'src/i18n/phrases';
 import type { ServerCache } from 'src/types/cache';
 import type { Fact } from 'src/types/presentation';
 import type { ArrayState, Disk, SystemInfo } from 'src/types/records';
@@ -45,6 +45,10 @@ export function buildArrayHero(
     barPct: array.parityProgressPct,
     lines: [describeParity(localizer, array, disks), ...describeDiskFailures(t, array, disks)],
   };
+}
+
+export function describeHero({ eyebrow, figure, chip, lines = [] }: HeroContent): string {
+  return joinSpoken([eyebrow, figure, chip, ...lines]);
 }
 
 export function buildSystemFacts({ t, format }: Localizer, system: SystemInfo): Fact[] {

@@ -10,10 +10,10 @@ import type { TemperatureHistory } from 'src/types/cache';
 import type { Fact, Plot, Tile } from 'src/types/presentation';
 import type { Disk } from 'src/types/records';
 import type { AlertRule } from 'src/types/settings';
-import { getTemperatureLimit, hasDiskFailed, isDiskHot } from 'src/utils/health';
+import { getTemperatureLimit, isDiskHot } from 'src/utils/health';
 import { HOUR_MS } from 'src/utils/time';
 
-import { describeTemperature, getUsageLabel } from '../Storage/viewModel';
+import { describeDiskState, describeTemperature, getUsageLabel } from '../Storage/viewModel';
 
 /** Background checks are 15 minutes or more apart. Beyond this, the disk slept or was not watched. */
 const MAX_POINT_GAP_MS = HOUR_MS;
@@ -27,18 +27,21 @@ function describeLimit({ t, format }: Localizer, limitC: number): string {
 
 export function buildDiskHero(localizer: Localizer, disk: Disk, rule: AlertRule): HeroContent {
   const { t } = localizer;
-  const isHot = isDiskHot(disk, rule);
-  const failure =
-    disk.status === 'missing' ? t('alertBody.disk_missing') : t('alertBody.disk_failed');
+  if (disk.status === 'failed' || disk.status === 'missing') {
+    return {
+      isAlarm: true,
+      eyebrow: t(`diskRole.${disk.role}`),
+      chip: describeTemperature(localizer, disk) ?? undefined,
+      figure: t(`diskStatus.${disk.status}`),
+      lines: [t(`alertBody.disk_${disk.status}`)],
+    };
+  }
   return {
-    isAlarm: isHot || hasDiskFailed(disk),
+    isAlarm: isDiskHot(disk, rule),
     eyebrow: t('disk.temperature'),
-    chip: t(`diskStatus.${disk.status}`),
+    chip: describeDiskState(t, disk, rule).label,
     figure: describeTemperature(localizer, disk) ?? t('common.notReported'),
-    unit: isHot ? t('disk.hot') : undefined,
-    lines: [
-      hasDiskFailed(disk) ? failure : describeLimit(localizer, getTemperatureLimit(disk, rule)),
-    ],
+    lines: [describeLimit(localizer, getTemperatureLimit(disk, rule))],
   };
 }
 

@@ -2,7 +2,7 @@ import {
   Banner,
   Chart,
   MetricTile,
-  NotReportedBanner,
+  NotReportedNotice,
   PartStatus,
   ScrollPage,
   ServerScreen,
@@ -37,7 +37,7 @@ export function NetworkScreen() {
             {isInApi && <Banner tone="neutral" message={localizer.t('network.hint')} />}
           </>
         ) : (
-          <NotReportedBanner subject={title} isInNewerApi />
+          <NotReportedNotice icon="swap-vert" isInNewerApi />
         )}
       </ScrollPage>
     </ServerScreen>

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { HeroContent, ListCardContent } from 'src/components/common';
 import type { Localizer } from 'src/i18n/localization';
 import { formatKnown } from 'src/i18n/phrases';
-import type { Figure, IconName, Tone } from 'src/types/presentation';
+import type { Chip, Figure, IconName, Tone } from 'src/types/presentation';
 import type { ArrayState, Disk } from 'src/types/records';
 import type { AlertRule } from 'src/types/settings';
 import { computePercent, hasDiskFailed, isDiskHot } from 'src/utils/health';
@@ -90,6 +90,13 @@ export function getUsageLabel(t: TFunction, disk: Disk): string {
   return disk.role === 'cache' ? t('disk.poolUsed') : t('storage.used');
 }
 
+/** A green "OK" on a disk that is too hot would hide it in the list. */
+export function describeDiskState(t: TFunction, disk: Disk, rule: AlertRule): Chip {
+  return disk.status === 'ok' && isDiskHot(disk, rule)
+    ? { label: t('disk.hot'), tone: 'red' }
+    : { label: t(`diskStatus.${disk.status}`), tone: DISK_TONES[disk.status] };
+}
+
 function getDiskIcon({ role, isRotational }: Disk): IconName {
   if (role === 'parity' || role === 'boot') {
     return role === 'parity' ? 'shield' : 'usb';
@@ -119,8 +126,8 @@ export function buildDiskCard(localizer: Localizer, disk: Disk, rule: AlertRule)
     icon: getDiskIcon(disk),
     name: disk.name,
     caption: disk.id,
-    state: { label: t(`diskStatus.${disk.status}`), tone: DISK_TONES[disk.status] },
-    badges: isHot ? [{ label: t('disk.hot'), tone: 'red' }] : [],
+    state: describeDiskState(t, disk, rule),
+    badges: isHot && disk.status !== 'ok' ? [{ label: t('disk.hot'), tone: 'red' }] : [],
     figures,
     bar: buildCapacityBar(disk.usedB, disk.fileSystemSizeB, rule),
   };

@@ -30,7 +30,7 @@ import { KIND_ICONS, SEVERITY_TONES } from '../viewModel';
 function OriginLine({ serverName, createdAt }: { serverName?: string; createdAt: number }) {
   const { format } = useLocalizer();
   return (
-    <Text variant="caption" emphasis="muted">
+    <Text variant="caption" emphasis="faint">
       {joinCaption([serverName, format.age(createdAt, useCurrentTime())])}
     </Text>
   );
@@ -104,14 +104,14 @@ export const AlertCard = memo(function AlertCardView({ alert }: { alert: Alert }
               <IconBox name={KIND_ICONS[alert.kind]} tone={read ? 'neutral' : tone} />
             )}
             <Column gap="xs" isFlexible>
-              <Row gap="sm" isWrapping style={styles.heading}>
+              <Row style={styles.heading}>
                 <StateChip label={severity} tone={read ? 'neutral' : tone} />
-                <OriginLine serverName={serverName} createdAt={createdAt} />
               </Row>
               <Text variant={read ? 'bodyMedium' : 'bodyStrong'}>{title}</Text>
               <Text variant="caption" emphasis="muted">
                 {body}
               </Text>
+              <OriginLine serverName={serverName} createdAt={createdAt} />
             </Column>
           </Row>
         </Card>
@@ -138,7 +138,7 @@ const useStyles = defineStyles(theme => ({
     marginEnd: -SPACING.xs,
     backgroundColor: theme.line,
   },
-  heading: { rowGap: SPACING.xxs, paddingEnd: SIZES.touchTarget - SPACING.lg },
+  heading: { paddingEnd: SIZES.touchTarget - SPACING.lg },
   markRead: { position: 'absolute', top: SPACING.xs, end: SPACING.xs },
   swipeHint: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
 }));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice, NotReportedBanner, Skeleton } from 'src/components/common';
+import { Notice, NotReportedNotice, Skeleton } from 'src/components/common';
 import { useActiveSlice } from 'src/hooks/useAppStore';
 import type { ContainerLogs } from 'src/monitoring/logs';
 
@@ -19,7 +19,7 @@ export function LogPlaceholder({ logs, hasFailed, onRetry }: LogPlaceholderProps
     return <Notice icon="subject" title={t('logs.empty')} hint={t('logs.emptyHint')} />;
   }
   if (logs === null) {
-    return <NotReportedBanner subject={t('logs.title')} isInNewerApi />;
+    return <NotReportedNotice icon="subject" isInNewerApi />;
   }
   if (isOffline) {
     return (
