@@ -2,7 +2,7 @@ import type { Problem } from './problem';
 
 export type ContainerVerb = 'start' | 'stop' | 'restart' | 'resume' | 'update';
 export type VmVerb = 'start' | 'stop' | 'pause' | 'resume';
-export type ArrayVerb = 'start' | 'stop';
+type ArrayVerb = 'start' | 'stop';
 export type ParityVerb = 'start' | 'startCorrecting' | 'pause' | 'resume' | 'cancel';
 
 export type ServerAction =

@@ -30,7 +30,7 @@ const partStatusSchema = v.object({
   /** When the part's cached records were read. */
   fetchedAt: v.nullable(v.number()),
 });
-export type PartStatus = v.InferOutput<typeof partStatusSchema>;
+type PartStatus = v.InferOutput<typeof partStatusSchema>;
 export type PartState = PartStatus['state'];
 
 const partsSchema = v.object({
