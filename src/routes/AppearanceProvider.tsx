@@ -27,6 +27,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
 
   return (
     <View
+      role="main"
       style={[styles.root, { backgroundColor: theme.page }]}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
