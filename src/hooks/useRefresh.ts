@@ -20,5 +20,13 @@ export function useRefresh() {
       );
     },
   });
-  return { refresh: () => mutate(), isRefreshing: isPending };
+
+  function refresh() {
+    // Checks are queued, so each repeated press would add a full timeout.
+    if (!isPending) {
+      mutate();
+    }
+  }
+
+  return { refresh, isRefreshing: isPending };
 }

@@ -9,7 +9,7 @@ import { getNetworkReadDelayMs, refreshNetworkRate } from 'src/monitoring/networ
 import { refreshPart } from 'src/monitoring/onDemandParts';
 import { getSession, suspendSession } from 'src/monitoring/session';
 import type { OnDemandPart } from 'src/networking/serverConnection';
-import { updateCache } from 'src/store/slices';
+import { setContainerUsage, updateCache } from 'src/store/slices';
 import { MINUTE_MS } from 'src/utils/time';
 
 import { QUERY_KEYS } from './queryClient';
@@ -18,6 +18,7 @@ import { useServices } from './useServices';
 
 const MIN_NETWORK_DELAY_MS = 250;
 const ABSENT_UPS_INTERVAL_MS = 10 * MINUTE_MS;
+const UNKNOWN_VM_LOAD = { cpuPct: null, assignedMemB: null, netRxB: null, netTxB: null };
 
 /** What the screen in view needs beyond the routine check. */
 export interface DataNeeds {
@@ -28,8 +29,7 @@ export interface DataNeeds {
   agentTopics?: AgentTopic[];
 }
 
-/** Returns whether a connection made since mounting is open. */
-function useChecks(serverId: string, needsContainerDetails: boolean): boolean {
+function useChecks(serverId: string, needsContainerDetails: boolean): void {
   const services = useServices();
   const refreshSec = useActiveSlice(slice => slice.server.refreshSec);
   const status = useActiveSlice(slice => slice.cache.connection.status);
@@ -42,7 +42,7 @@ function useChecks(serverId: string, needsContainerDetails: boolean): boolean {
     return () => suspendSession(services, serverId);
   }, [services, serverId]);
 
-  const { isSuccess } = useQuery({
+  useQuery({
     queryKey: QUERY_KEYS.check(serverId),
     queryFn: async () => {
       await checkServer(services, serverId, {
@@ -54,7 +54,15 @@ function useChecks(serverId: string, needsContainerDetails: boolean): boolean {
       status !== 'auth_failed' &&
       getNextCheckDelayMs(refreshSec, getSession(services, serverId).consecutiveFailureCount),
   });
-  return isSuccess && status === 'online';
+}
+
+/** The status alone does not tell: a background check reports online and keeps no connection. */
+export function useIsConnected(): boolean {
+  const services = useServices();
+  return useActiveSlice(
+    ({ server, cache }) =>
+      cache.connection.status === 'online' && getSession(services, server.id).connection !== null,
+  );
 }
 
 /** Reads ids and links as soon as a screen needs them, instead of at the next tick. */
@@ -96,7 +104,9 @@ function useNetworkRate(serverId: string, dutyCycle: number | undefined): void {
 
 function usePart(serverId: string, part: OnDemandPart, neededPart: OnDemandPart | undefined): void {
   const services = useServices();
-  const isAbsentUps = useActiveSlice(({ cache }) => part === 'ups' && cache.ups === null);
+  const isAbsentUps = useActiveSlice(
+    ({ cache }) => part === 'ups' && cache.parts.ups.state === 'ok' && cache.ups === null,
+  );
   const intervalMs = isAbsentUps ? ABSENT_UPS_INTERVAL_MS : MINUTE_MS;
   useQuery({
     queryKey: QUERY_KEYS.extra(serverId, part),
@@ -105,7 +115,7 @@ function usePart(serverId: string, part: OnDemandPart, neededPart: OnDemandPart 
       return null;
     },
     enabled: part === neededPart,
-    staleTime: part === 'ups' ? intervalMs : 0,
+    staleTime: isAbsentUps ? intervalMs : 0,
     refetchInterval: intervalMs,
   });
 }
@@ -125,10 +135,29 @@ function useAgent(serverId: string, topics: AgentTopic[] = []): void {
   });
 }
 
+/** The agent's load figures have no time of their own, so they are dropped while it is not polled. */
+function useAgentLoadExpiry(serverId: string, topics: AgentTopic[] = []): void {
+  const { store } = useServices();
+  const areContainersPolled = topics.includes('containers');
+  const areVmsPolled = topics.includes('vms');
+  useEffect(() => {
+    if (!areContainersPolled) {
+      setContainerUsage(store, serverId, []);
+    }
+  }, [store, serverId, areContainersPolled]);
+  useEffect(() => {
+    if (!areVmsPolled) {
+      updateCache(store, serverId, ({ vmResources }) => ({
+        vmResources: vmResources.map(resources => ({ ...resources, ...UNKNOWN_VM_LOAD })),
+      }));
+    }
+  }, [store, serverId, areVmsPolled]);
+}
+
 /** Polls the active server for as long as the caller is mounted. Remount it for another server. */
 export function useServerPolling(serverId: string, screenNeeds: DataNeeds): void {
-  const isConnected = useChecks(serverId, screenNeeds.containerDetails ?? false);
-  const needs = isConnected ? screenNeeds : {};
+  useChecks(serverId, screenNeeds.containerDetails ?? false);
+  const needs = useIsConnected() ? screenNeeds : {};
   useContainerDetails(serverId, needs.containerDetails ?? false);
   useContainerUsage(serverId, needs.containerUsage ?? false);
   useNetworkRate(serverId, needs.networkDutyCycle);
@@ -136,4 +165,5 @@ export function useServerPolling(serverId: string, screenNeeds: DataNeeds): void
   usePart(serverId, 'shares', needs.part);
   usePart(serverId, 'parityHistory', needs.part);
   useAgent(serverId, needs.agentTopics);
+  useAgentLoadExpiry(serverId, needs.agentTopics);
 }

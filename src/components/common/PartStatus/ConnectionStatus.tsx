@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { useAppNavigation } from 'src/hooks/useAppNavigation';
 import { useActiveServerId, useActiveSlice } from 'src/hooks/useAppStore';
 import { useCurrentTime } from 'src/hooks/useCurrentTime';
@@ -6,18 +8,55 @@ import { useRefresh } from 'src/hooks/useRefresh';
 import { describeProblem } from 'src/i18n/describeProblem';
 import type { PartName } from 'src/types/cache';
 import type { Problem } from 'src/types/problem';
+import { SECOND_MS } from 'src/utils/time';
 
 import { Banner } from '../Banner';
 import { Notice } from '../Notice';
+import { hasRecordsToShow } from './viewModel';
 
-/** "Showing data from <time>", or undefined when nothing of `part` is cached. */
+/** A connection that opens sooner shows no banner, so that the content does not move. */
+const CONNECTING_BANNER_DELAY_MS = 2 * SECOND_MS;
+
+/** "Showing data from <time>", or undefined when no record of `part` is shown. */
 export function useDataAge(part: PartName): string | undefined {
   const { t, format } = useLocalizer();
   const now = useCurrentTime();
-  const fetchedAt = useActiveSlice(slice => slice.cache.parts[part].fetchedAt);
+  const fetchedAt = useActiveSlice(({ cache }) =>
+    hasRecordsToShow(cache, part) ? cache.parts[part].fetchedAt : null,
+  );
   return fetchedAt === null
     ? undefined
     : t('connection.showingDataFrom', { time: format.time(fetchedAt, now) });
+}
+
+/** Dates the cached records while a connection attempt runs towards its timeout. */
+export function ConnectingBanner({ part }: { part: PartName }) {
+  const { t } = useLocalizer();
+  const dataAge = useDataAge(part);
+  const [isOverdue, setIsOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOverdue(true), CONNECTING_BANNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isOverdue && dataAge ? (
+    <Banner tone="neutral" icon="sync" message={dataAge} detail={t('serverStatus.connecting')} />
+  ) : null;
+}
+
+export function BadKeyBanner({ problem, dataAge }: { problem: Problem; dataAge?: string }) {
+  const { t } = useLocalizer();
+  const navigation = useAppNavigation();
+  const serverId = useActiveServerId();
+  const onPress = () => navigation.navigate('ServerForm', { serverId });
+  return (
+    <Banner
+      tone="red"
+      icon="key-off"
+      message={describeProblem(t, problem)}
+      detail={dataAge}
+      actions={[{ label: t('connection.updateKey'), onPress }]}
+    />
+  );
 }
 
 /** Why the whole server cannot be read: a banner over cached data, or a notice in its place. */
@@ -25,25 +64,16 @@ export function ConnectionStatus({ part, problem }: { part: PartName; problem: P
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   const serverId = useActiveServerId();
-  const { refresh } = useRefresh();
+  const { refresh, isRefreshing } = useRefresh();
   const dataAge = useDataAge(part);
   const cause = describeProblem(t, problem);
 
   if (problem.kind === 'bad_key') {
-    const onPress = () => navigation.navigate('ServerForm', { serverId });
-    return (
-      <Banner
-        tone="red"
-        icon="key-off"
-        message={cause}
-        detail={dataAge}
-        actions={[{ label: t('connection.updateKey'), onPress }]}
-      />
-    );
+    return <BadKeyBanner problem={problem} dataAge={dataAge} />;
   }
 
   const actions = [
-    { label: t('common.retry'), onPress: refresh },
+    { label: isRefreshing ? t('serverStatus.connecting') : t('common.retry'), onPress: refresh },
     {
       label: t('serverForm.test'),
       onPress: () => navigation.navigate('ServerForm', { serverId, intent: 'test' }),

@@ -8,8 +8,10 @@ import type { PartName } from 'src/types/cache';
 import { Banner } from '../Banner';
 import { Notice } from '../Notice';
 import { Skeleton, type SkeletonProps } from '../Skeleton';
-import { ConnectionStatus, useDataAge } from './ConnectionStatus';
+import { ConnectingBanner, ConnectionStatus, useDataAge } from './ConnectionStatus';
 import { hasRecordsToShow } from './viewModel';
+
+export { BadKeyBanner } from './ConnectionStatus';
 
 export function useHasRecords(part: PartName): boolean {
   return useActiveSlice(slice => hasRecordsToShow(slice.cache, part));
@@ -56,12 +58,21 @@ export function PartProblem({ part }: { part: PartName }) {
 
 /** The loading, offline, bad key, off and error states of a screen that shows `part`. */
 export function PartStatus({ part, skeleton }: { part: PartName; skeleton: SkeletonProps }) {
-  const { problem, isPending } = useActiveSlice(({ cache }) => ({
+  const { problem, isPending, isConnecting } = useActiveSlice(({ cache }) => ({
     problem: cache.connection.problem,
     isPending: cache.parts[part].state === 'pending',
+    isConnecting: cache.connection.status === 'unknown',
   }));
   if (problem) {
     return <ConnectionStatus part={part} problem={problem} />;
   }
-  return isPending ? <Skeleton {...skeleton} /> : <PartProblem part={part} />;
+  if (isPending) {
+    return <Skeleton {...skeleton} />;
+  }
+  return (
+    <>
+      {isConnecting && <ConnectingBanner part={part} />}
+      <PartProblem part={part} />
+    </>
+  );
 }

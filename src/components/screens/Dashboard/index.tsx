@@ -102,7 +102,7 @@ export function DashboardScreen() {
     >
       <StorageProblemBanner />
       <PartStatus part="metrics" skeleton={{ hasHero: true, body: 'tiles' }} />
-      {!connection.problem && <PartProblem part="array" />}
+      {(!connection.problem || hero) && <PartProblem part="array" />}
       {isWide ? (
         <Row gap="lg" style={styles.columns}>
           <Column style={styles.summary}>

@@ -5,6 +5,7 @@ import type { ServerSlice } from 'src/store/state';
 import type { Tile, Tone } from 'src/types/presentation';
 import type { Ups } from 'src/types/records';
 import { computePercent } from 'src/utils/health';
+import { hasElapsed, MINUTE_MS } from 'src/utils/time';
 
 import { buildCapacityBar } from '../Storage/viewModel';
 import {
@@ -15,6 +16,9 @@ import {
 } from './samplePlot';
 
 export type DashboardSource = Pick<ServerSlice, 'server' | 'cache' | 'rule'>;
+
+/** The UPS is read once a minute, and only while the Dashboard is shown. */
+const MAX_UPS_AGE_MS = 2 * MINUTE_MS;
 
 const UPS_TONES: Record<Ups['status'], Tone> = {
   online: 'green',
@@ -151,9 +155,13 @@ export function buildUpsTile({ t, format }: Localizer, { cache }: DashboardSourc
     tone: UPS_TONES[ups.status],
     label: t('ups.title'),
   } as const;
-  // Nothing on a live Dashboard would mark the last figures as old.
-  if (parts.ups.state !== 'ok' && !connection.problem) {
+  // Nothing would mark figures that are older than the rest of the Dashboard.
+  if (parts.ups.state !== 'ok') {
     return { ...tile, value: null };
+  }
+  if (hasElapsed(MAX_UPS_AGE_MS, parts.ups.fetchedAt ?? 0, connection.lastSeenAt ?? 0)) {
+    const placeholder = connection.problem ? undefined : t('common.measuring');
+    return { ...tile, value: null, placeholder };
   }
   const figures = [
     { label: t('ups.runtime'), value: formatKnown(ups.runtimeSec, format.duration) },

@@ -21,12 +21,13 @@ export function NetworkScreen() {
   const title = localizer.t('dashboard.network');
   const source = useActiveSlice(({ server, cache, rule }) => ({ server, cache, rule }));
   const { chart, tiles } = buildNetworkView(localizer, source, useCurrentTime());
-  const isInApi = source.cache.capabilities?.networkCounters ?? false;
+  const { capabilities } = source.cache;
+  const hasCounters = capabilities?.networkCounters || isAgentUsable(source);
   return (
     <ServerScreen title={title}>
       <ScrollPage refreshControl={useRefreshControl()}>
         <PartStatus part="metrics" skeleton={{ body: 'tiles' }} />
-        {isInApi || isAgentUsable(source) ? (
+        {capabilities && hasCounters && (
           <>
             <Chart title={localizer.t('network.traffic')} tone="cyan" content={chart} />
             <TileGrid maxColumnCount={2}>
@@ -34,11 +35,12 @@ export function NetworkScreen() {
                 <MetricTile key={tile.icon} tile={tile} />
               ))}
             </TileGrid>
-            {isInApi && <Banner tone="neutral" message={localizer.t('network.hint')} />}
+            {capabilities.networkCounters && (
+              <Banner tone="neutral" message={localizer.t('network.hint')} />
+            )}
           </>
-        ) : (
-          <NotReportedNotice icon="swap-vert" isInNewerApi />
         )}
+        {capabilities && !hasCounters && <NotReportedNotice icon="swap-vert" isInNewerApi />}
       </ScrollPage>
     </ServerScreen>
   );

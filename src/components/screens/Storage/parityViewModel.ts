@@ -67,7 +67,10 @@ export function buildParityCard({ t, format }: Localizer, array: ArrayState, dis
         formatKnown(parityProgressPct, format.percent),
       ]),
       status,
-      figures: [errors, ...pace.filter(figure => figure.value !== null)],
+      figures:
+        parityStatus === 'paused'
+          ? [errors]
+          : [errors, ...pace.filter(figure => figure.value !== null)],
     };
   }
   if (!hasParityDisk(disks)) {
