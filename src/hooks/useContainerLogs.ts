@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { refreshAgent } from 'src/monitoring/agent';
 import { readContainerLogs } from 'src/monitoring/logs';
 import type { Container } from 'src/types/records';
 import { SECOND_MS } from 'src/utils/time';
 
 import { QUERY_KEYS } from './queryClient';
-import { useActiveServerId, useIsOnline } from './useAppStore';
+import { useActiveServerId } from './useAppStore';
 import { useLifecycle } from './useLifecycle';
+import { useIsConnected } from './useServerPolling';
 import { useServices } from './useServices';
 
 const FOLLOW_INTERVAL_MS = 5 * SECOND_MS;
@@ -16,11 +19,20 @@ export function useContainerLogs(container: Container, isFollowing: boolean) {
   const services = useServices();
   const serverId = useActiveServerId();
   const isForeground = useLifecycle() !== 'background';
+  // A tablet's detail pane stays mounted behind the other tabs.
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: QUERY_KEYS.extra(serverId, 'logs', container.id),
-    queryFn: () => readContainerLogs(services, serverId, container),
-    enabled: useIsOnline(),
+    async queryFn() {
+      const logs = await readContainerLogs(services, serverId, container);
+      if (!logs) {
+        // The notice gives the agent's status as the reason.
+        await refreshAgent(services, serverId, []);
+      }
+      return logs && { ...logs, fetchedAt: services.device.clock.now() };
+    },
+    enabled: useIsConnected() && isForeground && isFocused,
     placeholderData: keepPreviousData,
-    refetchInterval: isFollowing && isForeground && FOLLOW_INTERVAL_MS,
+    refetchInterval: isFollowing && FOLLOW_INTERVAL_MS,
   });
 }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import {
+  BadKeyBanner,
   Header,
   IconButton,
   RemovedNotice,
@@ -13,6 +13,8 @@ import {
 import { useAppNavigation, useRouteParams } from 'src/hooks/useAppNavigation';
 import { useActiveServerId, useActiveSlice, useIsOnline } from 'src/hooks/useAppStore';
 import { useContainerLogs } from 'src/hooks/useContainerLogs';
+import { useCurrentTime } from 'src/hooks/useCurrentTime';
+import { useLocalizer } from 'src/hooks/useLocalizer';
 import { useDevice } from 'src/hooks/useServices';
 import { joinCaption } from 'src/i18n/phrases';
 import { SPACING } from 'src/theme';
@@ -24,9 +26,11 @@ import { LogPlaceholder } from './components/LogPlaceholder';
 const COPIED_NOTE_MS = 2000;
 
 function LogViewer({ container, onBack }: { container: Container; onBack(): void }) {
-  const { t } = useTranslation();
+  const { t, format } = useLocalizer();
+  const now = useCurrentTime();
   const { clipboard } = useDevice();
   const isOnline = useIsOnline();
+  const problem = useActiveSlice(slice => slice.cache.connection.problem);
   const [isFollowing, setIsFollowing] = useState(false);
   const [isCopied, setIsCopied] = useState(false);
   const { data: logs, isError, isFetching, refetch } = useContainerLogs(container, isFollowing);
@@ -50,9 +54,19 @@ function LogViewer({ container, onBack }: { container: Container; onBack(): void
     void refetch({ cancelRefetch: false });
   }
 
+  function changeFollowing(isOn: boolean) {
+    setIsFollowing(isOn);
+    if (isOn) {
+      refreshLines();
+    }
+  }
+
   const note = joinCaption([
-    !isOnline && t('serverStatus.offline'),
+    problem && problem.kind !== 'bad_key' && t('serverStatus.offline'),
     isOnline && isError && lines.length > 0 && t('logs.failed'),
+    logs &&
+      (!isOnline || isError) &&
+      t('connection.showingDataFrom', { time: format.time(logs.fetchedAt, now) }),
     logs?.includesStderr === false && t('logs.noStderr'),
   ]);
   return (
@@ -76,13 +90,18 @@ function LogViewer({ container, onBack }: { container: Container; onBack(): void
           isDisabled={lines.length === 0}
         />
       </Header>
+      {problem?.kind === 'bad_key' && (
+        <View style={styles.banner}>
+          <BadKeyBanner problem={problem} />
+        </View>
+      )}
       <View style={styles.follow}>
         <SwitchRow
           title={t('logs.follow')}
           hint={note}
           isOn={isFollowing && isOnline}
-          isDisabled={!isOnline || logs === null}
-          onChange={setIsFollowing}
+          isDisabled={!isOnline || (logs === null && !isFollowing)}
+          onChange={changeFollowing}
         />
       </View>
       {lines.length > 0 ? (
@@ -126,4 +145,7 @@ export function ContainerLogsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ follow: { paddingHorizontal: SPACING.lg } });
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  follow: { paddingHorizontal: SPACING.lg },
+});

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +24,13 @@ export function LogLines({ lines, isScrolledUp, onScrolledUpChange }: LogLinesPr
   const scrollRef = useRef<ScrollView>(null);
   const lastOffset = useRef(0);
   const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
+  const keepAtEnd = useCallback(() => {
+    if (!isScrolledUp) {
+      scrollToEnd();
+    }
+  }, [isScrolledUp]);
+  // A refresh returns to the end, also when the new lines are as tall as the old ones.
+  useEffect(keepAtEnd, [keepAtEnd]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -43,7 +50,8 @@ export function LogLines({ lines, isScrolledUp, onScrolledUpChange }: LogLinesPr
         tabIndex={0}
         scrollEventThrottle={50}
         onScroll={event => handleScroll(event.nativeEvent)}
-        onContentSizeChange={isScrolledUp ? undefined : scrollToEnd}
+        onContentSizeChange={keepAtEnd}
+        onLayout={keepAtEnd}
         contentContainerStyle={[styles.content, LEFT_TO_RIGHT, { paddingBottom: bottom }]}
       >
         {splitIntoBlocks(lines).map((block, index) => (

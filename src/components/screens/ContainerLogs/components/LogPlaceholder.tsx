@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice, NotReportedNotice, Skeleton } from 'src/components/common';
+import { Notice, NotReportedNotice, PartProblem, Skeleton } from 'src/components/common';
 import { useActiveSlice } from 'src/hooks/useAppStore';
 import type { ContainerLogs } from 'src/monitoring/logs';
 
@@ -15,6 +15,10 @@ interface LogPlaceholderProps {
 export function LogPlaceholder({ logs, hasFailed, onRetry }: LogPlaceholderProps) {
   const { t } = useTranslation();
   const isOffline = useActiveSlice(slice => slice.cache.connection.problem !== null);
+  const isDockerOff = useActiveSlice(slice => slice.cache.parts.containers.state === 'off');
+  if (isDockerOff) {
+    return <PartProblem part="containers" />;
+  }
   if (logs) {
     return <Notice icon="subject" title={t('logs.empty')} hint={t('logs.emptyHint')} />;
   }
