@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Figure } from 'src/types/presentation';
 
+import { hasRightToLeftText, isolateDirection } from './bidi';
+
 type OptionalText = string | null | undefined | false;
 
 /** Keeps an unreported value null, so that it can never be shown as 0. */
@@ -10,7 +12,8 @@ export function formatKnown(value: number | null | undefined, format: (value: nu
 }
 
 export function joinCaption(parts: OptionalText[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.flatMap(part => part || []);
+  return (texts.some(hasRightToLeftText) ? texts.map(isolateDirection) : texts).join(' · ');
 }
 
 /** Screen readers pause at a comma. */

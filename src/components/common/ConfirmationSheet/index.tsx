@@ -16,10 +16,10 @@ function ConfirmationSheet(props: Confirmation & { onChoose(choice: Choice): voi
   const { t } = useTranslation();
   return (
     <>
-      <Text emphasis="muted">{message}</Text>
       {warnings?.map(warning => (
         <Banner key={warning} tone="amber" message={warning} />
       ))}
+      <Text emphasis="muted">{message}</Text>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'main'}

@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
+import { useLayout } from 'src/hooks/useLayout';
 import { useLocalizer } from 'src/hooks/useLocalizer';
 import { joinSpoken } from 'src/i18n/phrases';
 import { defineStyles, RADII, SIZES, SPACING, useTheme } from 'src/theme';
@@ -27,6 +28,38 @@ export function FilterChips<Value extends string>({
   const { format } = useLocalizer();
   const { onAccent } = useTheme();
   const styles = useStyles();
+  const { isTablet, hasLargeText } = useLayout();
+  const isWrapping = isTablet || hasLargeText;
+  const chips = (
+    <View role="radiogroup" style={[styles.row, isWrapping ? styles.wrapping : styles.scrolling]}>
+      {options.map(({ value, label, count }) => {
+        const isSelected = value === selectedValue;
+        const color = isSelected ? onAccent : undefined;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            label={joinSpoken([label, format.integer(count)])}
+            aria-checked={isSelected}
+            onPress={() => onSelect(value)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, isSelected && styles.selectedChip]}>
+              <Text variant="small" color={color}>
+                {label}
+              </Text>
+              <Text variant="captionStrong" emphasis="muted" color={color}>
+                {format.integer(count)}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (isWrapping) {
+    return chips;
+  }
   return (
     <ScrollView
       horizontal
@@ -34,30 +67,7 @@ export function FilterChips<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" style={styles.row}>
-        {options.map(({ value, label, count }) => {
-          const isSelected = value === selectedValue;
-          const color = isSelected ? onAccent : undefined;
-          return (
-            <Touchable
-              key={value}
-              role="radio"
-              label={joinSpoken([label, format.integer(count)])}
-              aria-checked={isSelected}
-              onPress={() => onSelect(value)}
-            >
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <Text variant="small" color={color}>
-                  {label}
-                </Text>
-                <Text variant="captionStrong" emphasis="muted" color={color}>
-                  {format.integer(count)}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      {chips}{' '}
     </ScrollView>
   );
 }
@@ -65,7 +75,10 @@ export function FilterChips<Value extends string>({
 const useStyles = defineStyles(theme => ({
   // Scrolls under the page's gutter instead of being cut at it.
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  row: { flexDirection: 'row', columnGap: SPACING.sm },
+  scrolling: { paddingHorizontal: SPACING.lg },
+  wrapping: { flexWrap: 'wrap' },
+  target: { maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,7 +86,7 @@ const useStyles = defineStyles(theme => ({
     minHeight: SIZES.smallControl,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.capsule,
+    borderRadius: RADII.hero,
     borderWidth: 1,
     borderColor: theme.line,
     backgroundColor: theme.card,

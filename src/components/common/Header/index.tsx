@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from 'src/hooks/useLayout';
 import { defineStyles, SIZES, SPACING } from 'src/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 const MAX_HEADING_LENGTH = 24;
+const TITLE_VARIANTS = { short: 'heading', long: 'bodyStrong' } as const;
+// The header does not scroll, so it must leave room for the content.
+const LARGE_TEXT_VARIANTS = { short: 'bodyStrong', long: 'captionStrong' } as const;
 
 export function HeaderBar({ children }: { children: ReactNode }) {
   return <View style={useStyles().bar}>{children}</View>;
@@ -15,8 +19,12 @@ export function HeaderBar({ children }: { children: ReactNode }) {
 
 /** A long name gets a smaller size instead of an ellipsis. */
 export function HeaderTitle({ title }: { title: string }) {
+  const variants = useLayout().hasLargeText ? LARGE_TEXT_VARIANTS : TITLE_VARIANTS;
   return (
-    <Text variant={title.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'} role="heading">
+    <Text
+      variant={title.length > MAX_HEADING_LENGTH ? variants.long : variants.short}
+      role="heading"
+    >
       {title}
     </Text>
   );

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useLayout } from 'src/hooks/useLayout';
 import { useLocalizer } from 'src/hooks/useLocalizer';
 import { defineStyles, RADII, SIZES, SPACING, useTheme } from 'src/theme';
 import type { IconName } from 'src/types/presentation';
@@ -20,7 +21,10 @@ export interface InputCapsuleProps extends Omit<TextInputProps, 'style' | 'onBlu
 }
 
 export function InputCapsule(props: InputCapsuleProps) {
-  const { icon, label, hasError, isLeftToRight, accessory, onBlur, ...inputProps } = props;
+  const { icon, label, hasError, isLeftToRight, accessory, placeholder, onBlur, ...inputProps } =
+    props;
+  // A placeholder cannot wrap, so large text would cut it off.
+  const fittingPlaceholder = useLayout().hasLargeText ? undefined : placeholder;
   const theme = useTheme();
   const styles = useStyles();
   const isRightToLeft = useLocalizer().isRightToLeft && !isLeftToRight;
@@ -42,6 +46,7 @@ export function InputCapsule(props: InputCapsuleProps) {
         autoComplete="off"
         autoCorrect={false}
         keyboardAppearance={theme.mode}
+        placeholder={fittingPlaceholder}
         placeholderTextColor={theme.faint}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
@@ -82,6 +87,6 @@ const useStyles = defineStyles(theme => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  leftToRight: { textAlign: 'left', writingDirection: 'ltr' },
-  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
+  leftToRight: { writingDirection: 'ltr' },
+  rightToLeft: { writingDirection: 'rtl' },
 }));

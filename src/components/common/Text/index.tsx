@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useLocalizer } from 'src/hooks/useLocalizer';
+import { hasRightToLeftText, isolateDirection } from 'src/i18n/bidi';
 import { type LanguageTag, usesLatinScript } from 'src/i18n/languages';
 import { buildTextStyles, type TextVariant, useTheme } from 'src/theme';
 
@@ -24,10 +25,14 @@ export function Text({
   color,
   language,
   style,
+  children,
   ...props
 }: TextProps) {
   const theme = useTheme();
   const isRightToLeft = useLocalizer().isRightToLeft && variant !== 'mono';
+  // An address or a name keeps its own order, while the paragraph stays aligned to the right.
+  const needsIsolation =
+    isRightToLeft && typeof children === 'string' && !hasRightToLeftText(children);
   return (
     <NativeText
       style={[
@@ -37,7 +42,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {needsIsolation ? isolateDirection(children) : children}
+    </NativeText>
   );
 }
 
