@@ -17,7 +17,7 @@ import {
 import { convertReading } from './convert/reading';
 import type { GraphqlClient } from './graphqlClient';
 import { planFollowUp, planRequest, type Tier } from './pollPlan';
-import { mergeRootResults, queryRoots, type RootResults } from './queryRoots';
+import { mergeRootResults, queryRoots, type RootResults, type ValidationCache } from './queryRoots';
 
 const SLOW_TIER_INTERVAL_MS = MINUTE_MS;
 const CORE_ROOTS: Root[] = ['metrics', 'array', 'docker', 'vms'];
@@ -32,6 +32,7 @@ const RETRY_DELAYS_MS: Partial<Record<PartState, number>> = {
 export class ServerReader {
   private readonly api: ApiProfile;
   private readonly suspendedRoots = new Map<Root, { state: PartState; retryAtMs: number }>();
+  private readonly validationCache: ValidationCache = new Map();
   private slowTierReadAtMs: number | null = null;
   /** The host that the cached links were resolved with on this connection. */
   private resolvedLinkHost: string | null = null;
@@ -94,8 +95,10 @@ export class ServerReader {
       }
     }
 
-    const results = await queryRoots(duePlan, each =>
-      this.sendOperation({ query: buildCheckQuery(each, this.api) }, options),
+    const results = await queryRoots(
+      duePlan,
+      each => this.sendOperation({ query: buildCheckQuery(each, this.api) }, options),
+      this.validationCache,
     );
     for (const root of listRoots(duePlan)) {
       const state = results.states[root] ?? 'failed';

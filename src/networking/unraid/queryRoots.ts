@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import type * as v from 'valibot';
 
 import type { PartState } from 'src/types/cache';
@@ -33,11 +34,29 @@ export interface RootResults {
   states: Partial<Record<Root, PartState>>;
 }
 
+/** The last reply for each root, and what it validated to. */
+export type ValidationCache = Map<Root, { input: unknown; output: unknown }>;
+
+/** Most ticks repeat the disk, container and VM lists, and comparing costs less than validating. */
+function validateRoot(root: Root, input: unknown, cache: ValidationCache): unknown {
+  const previous = cache.get(root);
+  if (previous && dequal(previous.input, input)) {
+    return previous.output;
+  }
+  const output = parseOrNull(ROOT_SCHEMAS[root], input);
+  cache.set(root, { input, output });
+  return output;
+}
+
 /** Validates each root of `reply`. A root that another root's failure nulled gets no state. */
-export function parseRoots(plan: QueryPlan, reply: GraphqlReply): RootResults {
+export function parseRoots(
+  plan: QueryPlan,
+  reply: GraphqlReply,
+  cache: ValidationCache = new Map(),
+): RootResults {
   const results: RootResults = { data: {}, levels: {}, states: {} };
   for (const root of listRoots(plan)) {
-    const value = parseOrNull(ROOT_SCHEMAS[root], reply.data?.[root]);
+    const value = validateRoot(root, reply.data?.[root], cache);
     const error = reply.errors.find(each => each.path[0] === root);
     if (value) {
       Object.assign(results.data, { [root]: value });
@@ -64,11 +83,12 @@ export function mergeRootResults(earlier: RootResults, later: RootResults): Root
 export async function queryRoots(
   plan: QueryPlan,
   sendPlan: (plan: QueryPlan) => Promise<GraphqlReply>,
+  cache?: ValidationCache,
 ): Promise<RootResults> {
   if (listRoots(plan).length === 0) {
     return { data: {}, levels: {}, states: {} };
   }
-  const results = parseRoots(plan, await sendPlan(plan));
+  const results = parseRoots(plan, await sendPlan(plan), cache);
   const settledRoots = Object.keys(results.states) as Root[];
   if (settledRoots.length === 0) {
     throw new ProblemError({ kind: 'bad_reply' });
@@ -77,5 +97,5 @@ export async function queryRoots(
   for (const root of settledRoots) {
     delete remainingPlan[root];
   }
-  return mergeRootResults(results, await queryRoots(remainingPlan, sendPlan));
+  return mergeRootResults(results, await queryRoots(remainingPlan, sendPlan, cache));
 }

@@ -94,7 +94,12 @@ export function convertContainers(
     const inventory = reply.id === undefined ? previous : reply;
     const id = inventory?.id ?? '';
     const state = convertState(reply);
-    const exitCode = EXIT_CODE.exec(reply.status ?? '')?.[1];
+    const exitCodeText = EXIT_CODE.exec(reply.status ?? '')?.[1];
+    const exitCode = exitCodeText === undefined ? null : Number(exitCodeText);
+    const hasStateOnly = reply.id === undefined && reply.ports === undefined;
+    if (hasStateOnly && previous?.state === state && previous.exitCode === exitCode) {
+      return previous;
+    }
     const cachedLinks = previous?.id === id && previous.state === state ? previous : UNREAD_LINKS;
     const links = reply.ports === undefined ? cachedLinks : convertLinks(reply, state, serverHost);
     return {
@@ -102,7 +107,7 @@ export function convertContainers(
       name,
       image: inventory?.image ?? null,
       state,
-      exitCode: exitCode === undefined ? null : Number(exitCode),
+      exitCode,
       autoStart: inventory?.autoStart ?? null,
       isUpdateAvailable: inventory?.isUpdateAvailable ?? null,
       webUiUrl: links.webUiUrl,
