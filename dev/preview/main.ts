@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
-import { ADMIN_KEY, AGENT_TOKEN, BELFRY_KEY, startNas, VIEWER_KEY } from 'dev/nas';
+import { ADMIN_KEY, AGENT_TOKEN, BELFRY_KEY, VIEWER_KEY } from 'dev/nas';
 
 import { createDevApi } from './server/devApi';
 import { startDevServer } from './server/previewServer';
+import { startNasOnPreferredPorts } from './server/preferredPorts';
 
 const portSchema = v.message(
   v.optional(v.pipe(v.string(), v.digits(), v.transform(Number), v.maxValue(65_535))),
@@ -20,14 +21,14 @@ function printSection(title: string, rows: Record<string, string | null>): void 
 async function startWorkbench(): Promise<void> {
   const port = v.parse(portSchema, process.env.PORT || undefined);
   const servers = await Promise.all([
-    startNas({ hostname: 'Tower', apiVersion: '4.37', realisticDelays: true }),
-    startNas({
-      hostname: 'Attic',
-      apiVersion: '4.25',
-      realisticDelays: true,
-      withAgent: true,
-      seed: 2,
-    }),
+    startNasOnPreferredPorts(
+      { hostname: 'Tower', apiVersion: '4.37', realisticDelays: true },
+      { httpPort: 8981, httpsPort: 8944 },
+    ),
+    startNasOnPreferredPorts(
+      { hostname: 'Attic', apiVersion: '4.25', realisticDelays: true, withAgent: true, seed: 2 },
+      { httpPort: 8982, httpsPort: 8945, agentPort: 8045 },
+    ),
   ]);
   const preview = await startDevServer(port, createDevApi(servers));
 

@@ -49,7 +49,7 @@ export type DevStatus = { seed: Seed; servers: StandInStatus[] };
 
 /** Lets the dev page read and change the stand-in servers. Other paths go to the next middleware. */
 export function createDevApi(servers: Nas[]): Express {
-  // The ports differ from run to run, so each run reinstalls the dev page's app.
+  // The stand-ins start from their initial state, so each run also reinstalls the dev page's app.
   const seed = createSeed({
     id: randomUUID(),
     servers: servers.map(nas => createSeedServer({ nas })),
