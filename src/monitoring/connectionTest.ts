@@ -22,6 +22,8 @@ export interface AddressTestInput {
   allowSelfSigned: boolean;
   /** Addresses whose certificates are already pinned. */
   pinnedAddresses: Address[];
+  /** Base URLs that are already in use. An untrusted certificate at one is never pinned unasked. */
+  savedUrls?: string[];
 }
 
 type ResolvedAddress = { address: Address } & (
@@ -38,9 +40,9 @@ export interface AgentTestResult {
   fingerprint?: string;
 }
 
-/** With the toggle on, an address that has no pin yet takes the certificate that it presents. */
+/** With the toggle on, a new address that has no pin yet takes the certificate that it presents. */
 async function attemptWithPin<Result>(
-  { allowSelfSigned, pinnedAddresses }: AddressTestInput,
+  { allowSelfSigned, pinnedAddresses, savedUrls = [] }: AddressTestInput,
   baseUrl: string,
   attempt: (address: Address) => Promise<Result>,
   getFingerprint: (result: Result) => string | undefined,
@@ -49,7 +51,8 @@ async function attemptWithPin<Result>(
   const pin = allowSelfSigned && pinned ? pinned.pin : null;
   const result = await attempt({ baseUrl, pin });
   const fingerprint = getFingerprint(result);
-  return allowSelfSigned && !pin && fingerprint ? attempt({ baseUrl, pin: fingerprint }) : result;
+  const isFirstUse = allowSelfSigned && !pin && !savedUrls.includes(baseUrl);
+  return isFirstUse && fingerprint ? attempt({ baseUrl, pin: fingerprint }) : result;
 }
 
 function hasMetNoCertificate({ kind, cause }: Problem): boolean {

@@ -107,19 +107,21 @@ export async function editServer(
   }
 
   const applyServer = () => updateSlice(store, serverId, slice => resetSlice(slice, server));
+  function assertStorageWritable() {
+    if (store.getState().hasWriteError) {
+      throw new Error(`The address of server ${serverId} is not stored, so its key is not either`);
+    }
+  }
   await runInNewSession(services, serverId, async () => {
     const stored = await readCredentials(device.secrets, serverId).catch(() => null);
     if (credentials && !dequal(credentials, stored)) {
+      assertStorageWritable();
       if (!dequal(listBaseUrls(server), listBaseUrls(previous))) {
         // Secrets and addresses are separate writes. A kill between them must not pair one host's
         // key with another host's address.
         await removeCredentials(device.secrets, serverId);
         applyServer();
-      }
-      if (store.getState().hasWriteError) {
-        throw new Error(
-          `The address of server ${serverId} is not stored, so its key is not either`,
-        );
+        assertStorageWritable();
       }
       await writeCredentials(device.secrets, serverId, credentials);
     }

@@ -63,15 +63,12 @@ export function buildConnectionPlan(
     credentials,
     allowSelfSigned: values.allowSelfSigned,
     pinnedAddresses,
+    savedUrls: saved ? listAddresses(saved.server).map(address => address.baseUrl) : [],
   };
 }
 
 /** Plain http addresses that are neither local nor already saved. */
-export function listPlainHttpUrls(
-  { home, away, agent }: ConnectionPlan,
-  saved: SavedServer | null,
-): string[] {
-  const savedUrls = saved ? listAddresses(saved.server).map(address => address.baseUrl) : [];
+export function listPlainHttpUrls({ home, away, agent, savedUrls = [] }: ConnectionPlan): string[] {
   return [...home, ...(away ?? []), ...(agent ?? [])].filter(
     url => !isHttpsUrl(url) && !isLocalUrl(url) && !savedUrls.includes(url),
   );

@@ -34,6 +34,8 @@ export interface ServerFormValues {
 export interface SavedServer {
   server: Server;
   credentials: StoredCredentials;
+  /** The keystore failed, so `credentials` is empty. */
+  hasReadError?: boolean;
 }
 
 export function cleanName(text: string): string {

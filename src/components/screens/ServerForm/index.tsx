@@ -35,6 +35,7 @@ function ServerForm({ saved }: { saved: SavedServer | null }) {
 
   return (
     <ScrollPage ref={scrollRef} maxWidth={SIZES.formColumn}>
+      {saved?.hasReadError && <Banner tone="amber" message={t('problems.key_unreadable')} />}
       <BasicFields form={form} hasStoredKey={!!saved?.credentials.apiKey} />
       <AdvancedFields control={form.control} saved={saved} focusesAgent={intent === 'agent'} />
       <Column
@@ -64,9 +65,7 @@ function ServerForm({ saved }: { saved: SavedServer | null }) {
             />
           </Column>
         )}
-        {controller.hasKeystoreError && (
-          <Banner tone="red" message={t('serverForm.secretsFailed')} />
-        )}
+        {controller.commitError !== null && <Banner tone="red" message={controller.commitError} />}
         <Button
           label={t('serverForm.save')}
           isBusy={runningTask === 'save'}
@@ -94,13 +93,13 @@ async function loadSavedServer(
   if (!server) {
     return null;
   }
-  // With a failing keystore the form still opens, and asks for the key.
-  const credentials = await readCredentials(device.secrets, server.id).catch(() => ({
-    apiKey: null,
-    agentToken: null,
-    proxyHeaders: [],
-  }));
-  return { server, credentials };
+  try {
+    return { server, credentials: await readCredentials(device.secrets, server.id) };
+  } catch {
+    // With a failing keystore the form still opens, and asks for the key.
+    const credentials = { apiKey: null, agentToken: null, proxyHeaders: [] };
+    return { server, credentials, hasReadError: true };
+  }
 }
 
 export function ServerFormScreen() {

@@ -72,7 +72,7 @@ export function useConnectionTest(
     const signature = getConnectionSignature(values);
     const plan = buildConnectionPlan(values, saved, pinnedAddresses.current);
     const hasConsent =
-      (await obtainConsent('plainHttp', listPlainHttpUrls(plan, saved))) &&
+      (await obtainConsent('plainHttp', listPlainHttpUrls(plan))) &&
       (await obtainConsent('newHost', listNewRecipients(plan, values, saved)));
     if (!hasConsent) {
       return null;

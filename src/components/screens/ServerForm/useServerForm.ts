@@ -1,12 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { usePreventRemove } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useConfirm } from 'src/components/common';
+import { useConfirm, useSheet } from 'src/components/common';
 import { QUERY_KEYS } from 'src/hooks/queryClient';
 import { openTab, useAppNavigation } from 'src/hooks/useAppNavigation';
 import { useServices } from 'src/hooks/useServices';
@@ -27,6 +26,7 @@ import {
   type ServerFormValues,
 } from './formValues';
 import { useConnectionTest } from './useConnectionTest';
+import { useUnsavedChanges } from './useUnsavedChanges';
 
 type Task = 'test' | 'save' | 'delete';
 
@@ -36,6 +36,7 @@ export function useServerForm(saved: SavedServer | null) {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
+  const { closeSheet } = useSheet();
   const form = useForm<ServerFormValues>({
     mode: 'onTouched',
     defaultValues: buildInitialValues(saved),
@@ -44,21 +45,16 @@ export function useServerForm(saved: SavedServer | null) {
   const connectionTest = useConnectionTest(form, saved);
   const { currentTest, runTest } = connectionTest;
   const [runningTask, setRunningTask] = useState<Task | null>(null);
-  const [hasKeystoreError, setHasKeystoreError] = useState(false);
+  const [commitError, setCommitError] = useState<string | null>(null);
   const isBusy = useRef(false);
   const isFinished = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    const confirmation = {
-      title: t('serverForm.discardTitle'),
-      message: t('serverForm.discardMessage'),
-      confirmLabel: t('serverForm.discard'),
-      isDestructive: true,
-    };
-    if (isFinished.current || (await confirm(confirmation))) {
-      navigation.dispatch(data.action);
-    }
-  });
+  const needsNoTest = (values: ServerFormValues) =>
+    saved !== null && isConnectionUnchanged(values, saved, connectionTest.getPinnedAddresses());
+
+  // A newly trusted certificate is a change that no field shows.
+  const hasChanges = form.formState.isDirty || (saved !== null && !needsNoTest(form.getValues()));
+  useUnsavedChanges(form, saved?.server.id ?? null, hasChanges, isFinished);
 
   /** Ignores a second tap that arrives before the buttons have been disabled. */
   async function runTask(task: Task, work: () => Promise<unknown>) {
@@ -67,6 +63,7 @@ export function useServerForm(saved: SavedServer | null) {
     }
     isBusy.current = true;
     setRunningTask(task);
+    setCommitError(null);
     try {
       await work();
     } finally {
@@ -76,10 +73,13 @@ export function useServerForm(saved: SavedServer | null) {
   }
 
   async function commitAndClose(commit: () => Promise<unknown>) {
+    // The question about discarding may have opened while Save was testing.
+    closeSheet();
     try {
       await commit();
     } catch {
-      setHasKeystoreError(true);
+      const { hasWriteError } = services.store.getState();
+      setCommitError(t(hasWriteError ? 'connection.writeFailed' : 'serverForm.secretsFailed'));
       return;
     }
     isFinished.current = true;
@@ -99,9 +99,6 @@ export function useServerForm(saved: SavedServer | null) {
     });
   }
 
-  const needsNoTest = (values: ServerFormValues) =>
-    saved !== null && isConnectionUnchanged(values, saved, connectionTest.getPinnedAddresses());
-
   async function saveValues(values: ServerFormValues) {
     Keyboard.dismiss();
     if (saved && needsNoTest(values)) {
@@ -112,16 +109,27 @@ export function useServerForm(saved: SavedServer | null) {
     }
     const test = currentTest ?? (await runTest());
     // A second address or agent that does not answer can be saved once its failure has been shown.
-    if (test && (currentTest ? canConnect(test.result) : hasPassedCompletely(test.result))) {
+    const isAcceptable = currentTest ? canConnect : hasPassedCompletely;
+    // The fields stay editable during the test, so they are validated again.
+    if (
+      test &&
+      isAcceptable(test.result) &&
+      (await form.trigger(undefined, { shouldFocus: true }))
+    ) {
       const draft = buildDraft(form.getValues(), getTestedAddresses(test.result));
       await commitAndClose(() => storeServer(draft, test.plan.credentials));
     }
   }
 
   async function validateAndTest() {
-    if (await form.trigger(CONNECTION_FIELDS, { shouldFocus: true })) {
-      Keyboard.dismiss();
-      await runTest();
+    if (!(await form.trigger(CONNECTION_FIELDS, { shouldFocus: true }))) {
+      return;
+    }
+    Keyboard.dismiss();
+    const test = await runTest();
+    if (saved && test && canConnect(test.result) && needsNoTest(form.getValues())) {
+      // The saved settings work, so polling need not stay paused or wait out its backoff.
+      void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.check(saved.server.id) });
     }
   }
 
@@ -143,7 +151,7 @@ export function useServerForm(saved: SavedServer | null) {
     form,
     connectionTest,
     runningTask,
-    hasKeystoreError,
+    commitError,
     isSaveBlocked:
       currentTest !== null && !canConnect(currentTest.result) && !needsNoTest(form.getValues()),
     testConnection: () => runTask('test', validateAndTest),

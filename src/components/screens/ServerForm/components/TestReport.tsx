@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Section } from 'src/components/common';
 import { useDevice } from 'src/hooks/useServices';
-import type { AddressTestResult } from 'src/monitoring/connectionTest';
+import type { AddressTestResult, AgentTestResult } from 'src/monitoring/connectionTest';
 import type { ServerTestResult } from 'src/monitoring/serverTest';
 import type { Address } from 'src/types/server';
 import { resolvesToLocalNetwork } from 'src/utils/hosts';
@@ -70,35 +70,49 @@ function AddressReport({
   );
 }
 
+function AgentReport({ result, ...fixes }: Fixes & { result: AgentTestResult }) {
+  const { t } = useTranslation();
+  const { address, status, fingerprint } = result;
+  return (
+    <>
+      <Banner tone={status === 'ok' ? 'green' : 'amber'} message={t(`agent.${status}`)} />
+      {fingerprint ? (
+        <>
+          <TestSteps steps={[{ name: 'certificate', status: 'failed', fingerprint }]} />
+          <TrustButton baseUrl={address.baseUrl} pin={fingerprint} {...fixes} />
+        </>
+      ) : null}
+    </>
+  );
+}
+
 export function TestReport({
   result: { home, away, agent },
   ...fixes
 }: Fixes & { result: ServerTestResult }) {
   const { t } = useTranslation();
-  return (
-    <>
-      <AddressReport role="home" result={home} {...fixes} />
-      {away && (
-        <Section title={t('serverForm.awayUrl')}>
-          <AddressReport role="away" result={away} {...fixes} />
-        </Section>
-      )}
-      {agent && (
-        <Section title={t('agent.name')}>
-          <Banner
-            tone={agent.status === 'ok' ? 'green' : 'amber'}
-            message={t(`agent.${agent.status}`)}
-          />
-          {agent.fingerprint ? (
-            <>
-              <TestSteps
-                steps={[{ name: 'certificate', status: 'failed', fingerprint: agent.fingerprint }]}
-              />
-              <TrustButton baseUrl={agent.address.baseUrl} pin={agent.fingerprint} {...fixes} />
-            </>
-          ) : null}
-        </Section>
-      )}
-    </>
-  );
+  const homeReport = <AddressReport role="home" result={home} {...fixes} />;
+  if (!away && !agent) {
+    return homeReport;
+  }
+  const sections = [
+    { title: t('serverForm.url'), hasPassed: !home.problem, report: homeReport },
+    away && {
+      title: t('serverForm.awayUrl'),
+      hasPassed: !away.problem,
+      report: <AddressReport role="away" result={away} {...fixes} />,
+    },
+    agent && {
+      title: t('agent.name'),
+      hasPassed: agent.status === 'ok',
+      report: <AgentReport result={agent} {...fixes} />,
+    },
+  ].filter(section => section !== null);
+  // Failures come first, since only one section fits on a phone's screen.
+  sections.sort((first, second) => Number(first.hasPassed) - Number(second.hasPassed));
+  return sections.map(({ title, report }) => (
+    <Section key={title} title={title}>
+      {report}
+    </Section>
+  ));
 }
