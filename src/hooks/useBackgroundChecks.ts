@@ -22,13 +22,22 @@ export function useBackgroundChecks(): void {
   const isForeground = useLifecycle() !== 'background';
 
   useEffect(() => {
-    const { scheduler } = services.device;
-    if (isEnabled) {
+    const { scheduler, lifecycle } = services.device;
+    if (!isEnabled) {
+      void scheduler.stop();
+      return undefined;
+    }
+    function registerTask() {
       const queryFn = () => scheduler.start(() => runBackgroundCheck(services));
       void queryClient.prefetchQuery({ ...SCHEDULER_QUERY, queryFn });
-    } else {
-      void scheduler.stop();
     }
+    registerTask();
+    // The user may return from the system settings, having allowed background work there.
+    return lifecycle.subscribe(state => {
+      if (state === 'active' && queryClient.getQueryData(SCHEDULER_QUERY.queryKey) === false) {
+        registerTask();
+      }
+    });
   }, [services, queryClient, isEnabled]);
 
   useEffect(() => {

@@ -50,13 +50,18 @@ export function useOpenAlert() {
     ({ serverId, alertId }: NotificationPress) => {
       const alert = getSlice(store, serverId)?.alertLog.alerts.find(each => each.id === alertId);
       const destination: Destination = alert ? getDestination(alert.event) : { tab: 'Alerts' };
+      // A record's screen opens above the feed, so that Back leads to the remaining alerts.
+      openTab(navigation, destination.recordName === undefined ? destination.tab : 'Alerts');
+      if (navigation.getState().routes.some(route => route.name === 'ServerForm')) {
+        // A form with unsaved changes has refused to close. The alert stays unread.
+        return;
+      }
       if (alert) {
         markAlerts(store, serverId, [alert.id], 'read');
       }
       if (destination.tab !== 'Alerts') {
         updateSettings(store, { activeServerId: serverId });
       }
-      openTab(navigation, destination.tab);
       if (destination.recordName !== undefined) {
         openRecord(destination.tab, { serverId, name: destination.recordName });
       }

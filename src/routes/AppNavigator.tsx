@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 
-import { ErrorBoundary, SheetHost } from 'src/components/common';
+import { ErrorBoundary, SheetHost, useSheet } from 'src/components/common';
 import { AlertRulesScreen } from 'src/components/screens/AlertRules';
 import { ContainerDetailScreen } from 'src/components/screens/ContainerDetail';
 import { ContainerLogsScreen } from 'src/components/screens/ContainerLogs';
@@ -60,7 +60,16 @@ const StackNavigator = memo(() => (
 function NotificationPressHandler() {
   const { notifier } = useDevice();
   const openAlert = useOpenAlert();
-  useEffect(() => notifier.subscribeToPresses(openAlert), [notifier, openAlert]);
+  const { closeSheet } = useSheet();
+  useEffect(
+    () =>
+      notifier.subscribeToPresses(press => {
+        // An open confirmation would cover the target, and may concern another server.
+        closeSheet();
+        openAlert(press);
+      }),
+    [notifier, closeSheet, openAlert],
+  );
   return null;
 }
 
@@ -89,9 +98,9 @@ export function AppNavigator({ isCovered }: { isCovered: boolean }) {
     >
       <SheetHost>
         <StackNavigator />
+        {routeName && !isCovered && <NotificationPressHandler />}
       </SheetHost>
       {routeName && <ServerPolling routeName={routeName} />}
-      {routeName && !isCovered && <NotificationPressHandler />}
     </NavigationContainer>
   );
 }

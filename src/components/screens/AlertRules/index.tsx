@@ -7,6 +7,7 @@ import {
   LinkRow,
   ScrollPage,
   Section,
+  StorageProblemBanner,
   SwitchRow,
 } from 'src/components/common';
 import { useAppNavigation, useRouteParams } from 'src/hooks/useAppNavigation';
@@ -76,6 +77,7 @@ export function AlertRulesScreen() {
         onBack={useAppNavigation().goBack}
       />
       <ScrollPage>
+        <StorageProblemBanner />
         <AlertRules serverId={serverId} />
       </ScrollPage>
     </FormScreen>

@@ -23,6 +23,7 @@ import type { Alert } from 'src/types/alerts';
 import { AlertCard } from './components/AlertCard';
 import { PermissionBanner } from './components/PermissionBanner';
 import {
+  ALL,
   buildAlertsHero,
   buildFilterOptions,
   filterAlerts,
@@ -44,6 +45,10 @@ export function AlertsScreen() {
   );
   const alerts = useMemo(() => sortNewestFirst(feeds.flat()), [feeds]);
   const [filter, setFilter] = useState(NO_FILTER);
+  if (filter.serverId !== ALL && !servers.some(({ id }) => id === filter.serverId)) {
+    // The chosen server was deleted.
+    setFilter({ ...filter, serverId: ALL });
+  }
   const visibleAlerts = useMemo(() => filterAlerts(alerts, filter), [alerts, filter]);
   const { serverOptions, severityOptions } = buildFilterOptions(t, alerts, servers, filter);
 

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Card, FormField, Text } from 'src/components/common';
+import { useLifecycle } from 'src/hooks/useLifecycle';
 import { useLocalizer } from 'src/hooks/useLocalizer';
 import { useServices } from 'src/hooks/useServices';
 import { updateAlertRule } from 'src/store/settings';
@@ -40,8 +41,12 @@ export function ThresholdForm({ serverId, rule }: { serverId: string; rule: Aler
     },
     [store, serverId, getValues],
   );
-  // Leaving the screen does not blur the field that has the focus.
-  useEffect(() => () => THRESHOLDS.forEach(saveThreshold), [saveThreshold]);
+  // Leaving the screen or the app does not blur the field that has the focus.
+  const isActive = useLifecycle() === 'active';
+  useEffect(
+    () => (isActive ? () => THRESHOLDS.forEach(saveThreshold) : undefined),
+    [saveThreshold, isActive],
+  );
 
   return (
     <Card>
