@@ -107,6 +107,13 @@ test.describe('on the large server', () => {
     await expect(page.getByRole('radio', { name: 'All, 100' })).toBeChecked();
   });
 
+  test('a search from far down the list shows its first result', async ({ ui, screens }) => {
+    await screens.launchOnTab('containers');
+    await ui.revealRow('grafana-4');
+    await screens.searchList('arr');
+    await expect(ui.getButton('prowlarr')).toBeInViewport();
+  });
+
   test('the update filter lists the containers with an update', async ({ page, nas, screens }) => {
     nas.setScenario('container-updates');
     await screens.launchOnTab('containers');

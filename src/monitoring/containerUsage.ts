@@ -11,13 +11,21 @@ const BATCH_INTERVAL_MS = SECOND_MS;
 /** The stream falls silent, without an error, when Docker stops or the network changes. */
 const MAX_SILENCE_MS = 10 * SECOND_MS;
 
-function convertFrames(frames: Map<string, UsageFrame>, cache: ServerCache): ContainerUsage[] {
+function convertFrames(
+  frames: Map<string, UsageFrame>,
+  cache: ServerCache,
+  isSilent: boolean,
+): ContainerUsage[] {
   const threadCount = cache.system?.threads;
-  return cache.containers.flatMap(({ id, name, state }) => {
+  return cache.containers.flatMap<ContainerUsage>(({ id, name, state }) => {
     const frame = frames.get(id);
     // The stream does not announce that a container has stopped, so its last frame remains.
-    if (!frame || (state !== 'running' && state !== 'paused')) {
+    if (state !== 'running' && state !== 'paused') {
       return [];
+    }
+    if (!frame) {
+      // Behind a proxy that carries no WebSocket, the first frame never arrives.
+      return isSilent ? { name, cpuPct: null, memB: null } : [];
     }
     const { cpuPerThreadPct, memB } = frame;
     const cpuPct = cpuPerThreadPct !== null && threadCount ? cpuPerThreadPct / threadCount : null;
@@ -32,6 +40,7 @@ export function watchContainerUsage(services: Services, serverId: string): () =>
   let subscribedConnection: RoutedConnection | null = null;
   let unsubscribe: (() => void) | undefined;
   let hasNewFrames = false;
+  let isSilent = false;
   let lastActivityAtMs = 0;
 
   function resubscribe() {
@@ -52,8 +61,10 @@ export function watchContainerUsage(services: Services, serverId: string): () =>
     if (hasNewFrames) {
       lastActivityAtMs = nowMs;
       hasNewFrames = false;
+      isSilent = false;
     }
     if (nowMs - lastActivityAtMs > MAX_SILENCE_MS) {
+      isSilent = true;
       framesById.clear();
       resubscribe();
     } else if (subscribedConnection !== getSession(services, serverId).connection) {
@@ -61,7 +72,7 @@ export function watchContainerUsage(services: Services, serverId: string): () =>
     }
     const slice = getSlice(store, serverId);
     if (slice) {
-      setContainerUsage(store, serverId, convertFrames(framesById, slice.cache));
+      setContainerUsage(store, serverId, convertFrames(framesById, slice.cache, isSilent));
     }
   }
 

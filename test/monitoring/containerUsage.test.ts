@@ -46,7 +46,7 @@ test('a container that has stopped loses its usage', async () => {
 test('a silent stream loses its figures and is opened again', async () => {
   const { app } = await startWatching();
   jest.advanceTimersByTime(12_000);
-  expect(app.slice.containerUsage.size).toBe(0);
+  expect(app.slice.containerUsage.get('plex')).toEqual({ name: 'plex', cpuPct: null, memB: null });
   await waitUntil(() => app.device.network.openSocket.mock.calls.length === 2);
 });
 

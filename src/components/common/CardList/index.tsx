@@ -1,5 +1,10 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -45,6 +50,8 @@ interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'refreshControl
   renderItem(item: Item): ReactElement;
   /** Scrolls with the list. Notices for an empty list go here too. */
   header: ReactNode;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 export function CardList<Item>({
@@ -52,15 +59,19 @@ export function CardList<Item>({
   getKey,
   renderItem,
   header,
+  scrollResetKey,
   ...listProps
 }: CardListProps<Item>) {
   const paddingBottom = SPACING.md + useSafeAreaInsets().bottom;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
   const renderRow = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <ListRow index={index}>{renderItem(item)}</ListRow>,
     [renderItem],
   );
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}

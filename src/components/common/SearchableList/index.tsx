@@ -137,6 +137,7 @@ export function SearchableList<Item extends { name: string }>(props: SearchableL
         getKey={getName}
         renderItem={renderItem}
         header={header}
+        scrollResetKey={deferredQuery}
         refreshControl={useRefreshControl()}
       />
     </Panes>
