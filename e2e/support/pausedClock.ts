@@ -33,8 +33,11 @@ export async function installPausedClock(page: Page) {
     });
   });
   const startTime = Date.now();
+  // Animation frames stay real, since a screen mounts one frame after it is opened.
+  await page.addInitScript('window.realFrames = { requestAnimationFrame, cancelAnimationFrame }');
   await page.clock.install({ time: startTime - 60_000 });
   await page.clock.pauseAt(startTime);
+  await page.addInitScript('Object.assign(window, window.realFrames)');
 
   async function checkIdle(): Promise<boolean> {
     const initialMessageCount = messageCount;

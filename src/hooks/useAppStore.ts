@@ -1,8 +1,9 @@
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { selectActiveServerId, selectServers } from 'src/store/slices';
-import { type AppState, createServerSlice, type ServerSlice } from 'src/store/state';
+import { type AppState, type AppStore, createServerSlice, type ServerSlice } from 'src/store/state';
 import type { Server } from 'src/types/server';
 
 import { useServices } from './useServices';
@@ -22,9 +23,13 @@ const NO_SERVER_SLICE = createServerSlice({
   createdAt: 0,
 });
 
+/** Set inside a screen, so that polls do not render the screens that are out of view. */
+export const SceneStoreContext = createContext<AppStore | null>(null);
+
 /** Results are compared shallowly, so a selector may return a new array or object. */
 export function useAppStore<Selected>(selector: (state: AppState) => Selected): Selected {
-  return useStore(useServices().store, useShallow(selector));
+  const { store } = useServices();
+  return useStore(use(SceneStoreContext) ?? store, useShallow(selector));
 }
 
 export function useActiveSlice<Selected>(selector: (slice: ServerSlice) => Selected): Selected {

@@ -108,6 +108,8 @@ export async function refreshAgent(services: Services, serverId: string, topics:
   updateCache(store, serverId, cache => ({
     agent: { status, cpuTempC },
     samples: setLatestRates(cache.samples, getSampleRates(session, nowMs)),
+    lacksNetworkCounters: network && network.length === 0,
+    lacksDiskCounters: disks && disks.length === 0,
     smart: disks && mergeSmartResults(cache, new Map(disks.map(disk => [disk.diskId, disk.smart]))),
     vmResources: vms && matchVms(cache.vms, vms),
   }));

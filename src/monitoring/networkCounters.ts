@@ -71,6 +71,9 @@ export function refreshNetworkRate(services: Services, serverId: string): Promis
       expiresAtMs: nextReadAtMs + 2 * durationMs + server.refreshSec * SECOND_MS,
     };
     const rates = getSampleRates(session, endedAtMs);
-    updateCache(store, serverId, cache => ({ samples: setLatestRates(cache.samples, rates) }));
+    updateCache(store, serverId, cache => ({
+      samples: setLatestRates(cache.samples, rates),
+      lacksNetworkCounters: counters.length === 0,
+    }));
   });
 }

@@ -1,12 +1,13 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  type RouteProp,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 
-import { ErrorBoundary, SheetHost, useSheet } from 'src/components/common';
+import { SheetHost, useSheet } from 'src/components/common';
 import { AlertRulesScreen } from 'src/components/screens/AlertRules';
 import { ContainerDetailScreen } from 'src/components/screens/ContainerDetail';
 import { ContainerLogsScreen } from 'src/components/screens/ContainerLogs';
@@ -26,6 +27,7 @@ import { useDevice } from 'src/hooks/useServices';
 import { useTheme } from 'src/theme';
 import type { RouteName, StackRoutes } from 'src/types/navigation';
 
+import { Scene } from './Scene';
 import { ServerPolling } from './ServerPolling';
 import { TabNavigator } from './TabNavigator';
 
@@ -35,8 +37,15 @@ function HomeScreen() {
   return useServers().length > 0 ? <TabNavigator /> : <WelcomeScreen />;
 }
 
-function renderScreenLayout({ children }: { children: ReactElement }) {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: RouteProp<StackRoutes>;
+  children: ReactElement;
+}) {
+  // Home holds the tab navigator, which must exist as soon as the stack does.
+  return route.name === 'Home' ? children : <Scene>{children}</Scene>;
 }
 
 const StackNavigator = memo(() => (
@@ -78,7 +87,11 @@ export function AppNavigator({ isCovered }: { isCovered: boolean }) {
   const { isRightToLeft } = useLocalizer();
   const containerRef = useNavigationContainerRef<StackRoutes>();
   const [routeName, setRouteName] = useState<RouteName>();
-  const updateRouteName = () => setRouteName(containerRef.getCurrentRoute()?.name as RouteName);
+  // The new screen is drawn before its polling starts.
+  const updateRouteName = () =>
+    requestAnimationFrame(() =>
+      setRouteName(containerRef.current?.getCurrentRoute()?.name as RouteName),
+    );
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo, useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from 'src/components/common';
@@ -23,10 +24,10 @@ const TABS = {
 interface TabButtonProps {
   name: keyof TabRoutes;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(name: keyof TabRoutes): void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps) {
+const TabButton = memo(function TabButtonView({ name, isSelected, onSelect }: TabButtonProps) {
   const { t, format } = useLocalizer();
   const { isTablet } = useLayout();
   const theme = useTheme();
@@ -46,7 +47,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         unreadCount > 0 && t('alerts.unreadCount', { count: unreadCount }),
       ])}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[styles.tab, !isTablet && styles.bottomTab]}
     >
       <View style={[styles.capsule, isSelected && styles.selectedCapsule]}>
@@ -64,7 +65,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 /** A bottom bar on a phone, and a side rail with Settings at its foot on a tablet. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -72,12 +73,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isTablet } = useLayout();
   const styles = useStyles();
   const safeArea = { paddingBottom: insets.bottom };
-  const buttons = state.routes.map(({ key, name, params }, index) => (
+  // Merging keeps the record that is chosen in the tab's detail pane.
+  const selectTab = useCallback(
+    (name: keyof TabRoutes) => navigation.navigate(name, undefined, { merge: true }),
+    [navigation],
+  );
+  const buttons = state.routes.map(({ key, name }, index) => (
     <TabButton
       key={key}
       name={name as keyof TabRoutes}
       isSelected={index === state.index}
-      onPress={() => navigation.navigate(name, params)}
+      onSelect={selectTab}
     />
   ));
 

@@ -83,6 +83,9 @@ export const serverCacheSchema = v.object({
   system: v.nullable(systemInfoSchema),
   /** Oldest first. */
   samples: v.array(metricSampleSchema),
+  /** True after a read that gave no counters, so that a missing rate is not called "measuring". */
+  lacksNetworkCounters: v.boolean(),
+  lacksDiskCounters: v.boolean(),
   array: v.nullable(arrayStateSchema),
   disks: v.array(diskSchema),
   temperatures: v.array(temperatureHistorySchema),
@@ -119,6 +122,8 @@ export const EMPTY_CACHE: ServerCache = {
   permissions: { containers: null, vms: null, array: null },
   system: null,
   samples: [],
+  lacksNetworkCounters: false,
+  lacksDiskCounters: false,
   array: null,
   disks: [],
   temperatures: [],

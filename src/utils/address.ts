@@ -15,7 +15,7 @@ const HOSTNAME = /^(\[[0-9a-f:]+\]|[\w-]+(\.[\w-]+)*)$/;
 // The last dot of `tower.local.`, which no certificate names.
 const ROOT_DOT = /\.(?=:|$)/;
 
-export type AddressError =
+type AddressError =
   'empty' | 'too_long' | 'scheme' | 'credentials' | 'space' | 'port' | 'ip' | 'invalid';
 
 export type ParsedAddress =

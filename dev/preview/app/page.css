@@ -42,3 +42,13 @@ svg,
 [style*='MaterialIcons'] {
   --font-scale: 1;
 }
+
+/*
+ * A phone detaches the screens behind the one in front and keeps their layout. On the web, tabs stay
+ * painted, and a stack uses `display: none`, under which a list measures 0 and mounts every row.
+ */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  content-visibility: hidden;
+}

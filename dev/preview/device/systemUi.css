@@ -73,8 +73,8 @@
   padding: 0 14px;
   border: 0;
   border-radius: 999px;
-  background: light-dark(#7676801f, #7676803d);
-  color: light-dark(#000, #fff);
+  background: #7676802e;
+  color: FieldText;
   font:
     calc(15px * var(--font-scale)) Poppins-Medium,
     sans-serif;

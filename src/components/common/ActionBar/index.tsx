@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +26,7 @@ interface ActionBarProps {
 }
 
 /** The actions of one target, with their confirmations and the error of the last one. */
-export function ActionBar({ actionTarget, buttons }: ActionBarProps) {
+export const ActionBar = memo(function ActionBarView({ actionTarget, buttons }: ActionBarProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { status, isAvailable, run, dismissError } = useActionControl(actionTarget);
@@ -67,6 +69,6 @@ export function ActionBar({ actionTarget, buttons }: ActionBarProps) {
       )}
     </>
   );
-}
+}, dequal);
 
 const styles = StyleSheet.create({ row: { rowGap: 0 } });

@@ -20,6 +20,8 @@ import { Column } from '../Stack';
 
 const ANIMATED_ROW_COUNT = 6;
 const ROW_DELAY_MS = 60;
+/** About one card beyond each edge. */
+const DRAW_DISTANCE = 250;
 // A filter replaces the rows, and holding one of them in place would scroll the chips away.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
@@ -73,6 +75,7 @@ export function CardList<Item>({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       renderItem={renderRow}
       ListHeaderComponent={<Column style={[styles.row, styles.header]}>{header}</Column>}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,11 +35,48 @@ interface ListCardProps {
   children?: ReactNode;
 }
 
+type CardHeadingProps = Required<Omit<ListCardContent, 'figures' | 'bar'>>;
+
+// Compared by value, since a card's figures can change every second and its heading does not.
+const CardHeading = memo(function CardHeadingView(props: CardHeadingProps) {
+  const { icon, name, caption, state, badges } = props;
+  const { hasLargeText } = useLayout();
+  const { fill, ink, tint } = useTheme().tones[state.tone];
+  const styles = useStyles();
+  return (
+    <Row>
+      {!hasLargeText && (
+        <View style={[styles.ring, { borderColor: fill }]}>
+          <View style={[styles.avatar, { backgroundColor: tint }]}>
+            <Icon name={icon} size={22} color={ink} />
+          </View>
+        </View>
+      )}
+      <Column gap="xs" isFlexible>
+        <Row gap="xs" isWrapping isSpread>
+          <Text variant="bodyStrong">{name}</Text>
+          <StateChip {...state} />
+        </Row>
+        {caption ? (
+          <Text variant="caption" emphasis="muted">
+            {caption}
+          </Text>
+        ) : null}
+        {badges.length > 0 && (
+          <Row gap="xs" isWrapping>
+            {badges.map(badge => (
+              <StateChip key={badge.label} {...badge} />
+            ))}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}, dequal);
+
 export function ListCard({ content, isSelected, onPress, children }: ListCardProps) {
   const { icon, name, caption, state, badges = [], figures, bar } = content;
   const { t } = useTranslation();
-  const { hasLargeText } = useLayout();
-  const { fill, ink, tint } = useTheme().tones[state.tone];
   const styles = useStyles();
   const spokenLabel = joinSpoken([
     name,
@@ -56,33 +94,7 @@ export function ListCard({ content, isSelected, onPress, children }: ListCardPro
         isLarge
         style={styles.summary}
       >
-        <Row>
-          {!hasLargeText && (
-            <View style={[styles.ring, { borderColor: fill }]}>
-              <View style={[styles.avatar, { backgroundColor: tint }]}>
-                <Icon name={icon} size={22} color={ink} />
-              </View>
-            </View>
-          )}
-          <Column gap="xs" isFlexible>
-            <Row gap="xs" isWrapping isSpread>
-              <Text variant="bodyStrong">{name}</Text>
-              <StateChip {...state} />
-            </Row>
-            {caption ? (
-              <Text variant="caption" emphasis="muted">
-                {caption}
-              </Text>
-            ) : null}
-            {badges.length > 0 && (
-              <Row gap="xs" isWrapping>
-                {badges.map(badge => (
-                  <StateChip key={badge.label} {...badge} />
-                ))}
-              </Row>
-            )}
-          </Column>
-        </Row>
+        <CardHeading icon={icon} name={name} caption={caption} state={state} badges={badges} />
         {figures.length > 0 && <Figures figures={figures} />}
         {bar && <Bar key={name} {...bar} />}
       </Touchable>

@@ -1,26 +1,16 @@
-import {
-  type ComponentType,
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentType, type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 
 import { useListSelection } from 'src/hooks/useAppNavigation';
 import { useLocalizer } from 'src/hooks/useLocalizer';
-import { SPACING } from 'src/theme';
 
 import { CardList } from '../CardList';
 import { FilterChips } from '../FilterChips';
-import { IconButton } from '../IconButton';
-import { InputCapsule } from '../InputCapsule';
 import { MissingRightBanner } from '../MissingRightBanner';
 import { NoMatchesNotice } from '../Notice';
 import { Panes } from '../Panes';
 import { PartStatus, useHasRecords } from '../PartStatus';
 import { useRefreshControl } from '../ScrollPage';
+import { SearchField, type SearchFieldHandle } from '../SearchField';
 import { countMatches, type ListFilter, searchItems } from './viewModel';
 
 const TAB_BY_PART = { containers: 'Containers', vms: 'Vms' } as const;
@@ -52,13 +42,12 @@ function getName(item: { name: string }): string {
 /** The Containers and VMs tabs: search, filter chips and cards by name, beside a detail on a tablet. */
 export function SearchableList<Item extends { name: string }>(props: SearchableListProps<Item>) {
   const { part, items, filters, searchLabel, getSearchText, RowComponent, DetailComponent } = props;
-  const { t, format } = useLocalizer();
+  const { format } = useLocalizer();
   const hasRecords = useHasRecords(part);
   const [query, setQuery] = useState('');
   const [filterValue, setFilterValue] = useState(filters[0].value);
   const filter = filters.find(each => each.value === filterValue) ?? filters[0];
-  // The typed character is drawn first, and the rows follow.
-  const deferredQuery = useDeferredValue(query);
+  const searchField = useRef<SearchFieldHandle>(null);
 
   const sortedItems = useMemo(
     () =>
@@ -68,8 +57,8 @@ export function SearchableList<Item extends { name: string }>(props: SearchableL
     [items, hasRecords, format],
   );
   const foundItems = useMemo(
-    () => searchItems(sortedItems, deferredQuery, getSearchText),
-    [sortedItems, deferredQuery, getSearchText],
+    () => searchItems(sortedItems, query, getSearchText),
+    [sortedItems, query, getSearchText],
   );
   const visibleItems = useMemo(() => foundItems.filter(filter.matches), [foundItems, filter]);
   const hasItems = sortedItems.length > 0;
@@ -83,7 +72,7 @@ export function SearchableList<Item extends { name: string }>(props: SearchableL
   );
 
   function clearSearchAndFilter() {
-    setQuery('');
+    searchField.current?.clear();
     setFilterValue(filters[0].value);
   }
 
@@ -111,39 +100,16 @@ export function SearchableList<Item extends { name: string }>(props: SearchableL
     >
       {hasItems && (
         // Outside the list, where a change of rows cannot take the keyboard away.
-        <View style={styles.search}>
-          <InputCapsule
-            icon="search"
-            role="searchbox"
-            label={searchLabel}
-            placeholder={searchLabel}
-            enterKeyHint="search"
-            value={query}
-            onChangeText={setQuery}
-            accessory={
-              query ? (
-                <IconButton
-                  icon="close"
-                  label={t('common.clearSearch')}
-                  onPress={() => setQuery('')}
-                />
-              ) : null
-            }
-          />
-        </View>
+        <SearchField ref={searchField} label={searchLabel} onChange={setQuery} />
       )}
       <CardList
         items={visibleItems}
         getKey={getName}
         renderItem={renderItem}
         header={header}
-        scrollResetKey={deferredQuery}
+        scrollResetKey={query}
         refreshControl={useRefreshControl()}
       />
     </Panes>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-});

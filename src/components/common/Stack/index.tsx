@@ -15,16 +15,7 @@ interface RowProps extends StackProps {
 }
 
 export function Column({ gap = 'md', isFlexible, style, ...props }: StackProps) {
-  return (
-    <View
-      style={[
-        { rowGap: SPACING[gap], columnGap: SPACING[gap] },
-        isFlexible && styles.flexible,
-        style,
-      ]}
-      {...props}
-    />
-  );
+  return <View style={[gapStyles[gap], isFlexible && styles.flexible, style]} {...props} />;
 }
 
 export function Row({ isWrapping, isSpread, style, ...props }: RowProps) {
@@ -35,6 +26,12 @@ export function Row({ isWrapping, isSpread, style, ...props }: RowProps) {
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACING).map(([name, gap]) => [name, { rowGap: gap, columnGap: gap }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { useLocalizer } from 'src/hooks/useLocalizer';
 import { hasRightToLeftText, isolateDirection } from 'src/i18n/bidi';
 import { type LanguageTag, usesLatinScript } from 'src/i18n/languages';
-import { buildTextStyles, type TextVariant, useTheme } from 'src/theme';
+import { buildTextStyles, defineStyles, type TextVariant } from 'src/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,7 +28,7 @@ export function Text({
   children,
   ...props
 }: TextProps) {
-  const theme = useTheme();
+  const styles = useStyles();
   const isRightToLeft = useLocalizer().isRightToLeft && variant !== 'mono';
   // An address or a name keeps its own order, while the paragraph stays aligned to the right.
   const needsIsolation =
@@ -38,7 +38,7 @@ export function Text({
       style={[
         useTextStyles(language)[variant],
         isRightToLeft ? styles.rightToLeft : styles.leftToRight,
-        { color: color ?? theme[emphasis] },
+        color ? { color } : styles[emphasis],
         style,
       ]}
       {...props}
@@ -54,7 +54,10 @@ const systemFontStyles = StyleSheet.create(buildTextStyles(false));
 // Text in a row wraps instead of overflowing.
 const WRAPPING = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
 
-const styles = StyleSheet.create({
+const useStyles = defineStyles(theme => ({
+  text: { color: theme.text },
+  muted: { color: theme.muted },
+  faint: { color: theme.faint },
   leftToRight: { ...WRAPPING, writingDirection: 'ltr' },
   rightToLeft: { ...WRAPPING, writingDirection: 'rtl' },
-});
+}));

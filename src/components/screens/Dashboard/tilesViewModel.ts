@@ -63,6 +63,7 @@ interface RateSpec {
   inLabel: string;
   outLabel: string;
   isInApi: boolean;
+  lacksCounters: boolean;
   missingSourceHint: string;
 }
 
@@ -81,7 +82,7 @@ function describeRates({ t, format }: Localizer, source: DashboardSource, spec: 
     };
   }
   if (spec.isInApi || isAgentUsable(source)) {
-    const isMeasuring = !connection.problem && parts.metrics.state === 'ok';
+    const isMeasuring = !connection.problem && parts.metrics.state === 'ok' && !spec.lacksCounters;
     return {
       value: null,
       placeholder: isMeasuring ? t('common.measuring') : undefined,
@@ -102,6 +103,7 @@ export function buildNetworkTile(localizer: Localizer, source: DashboardSource):
     inLabel: t('dashboard.networkIn'),
     outLabel: t('dashboard.networkOut'),
     isInApi: source.cache.capabilities?.networkCounters ?? false,
+    lacksCounters: source.cache.lacksNetworkCounters,
     missingSourceHint: t('dashboard.needsNewerApi'),
   });
   return { icon: 'swap-vert', tone: 'cyan', label: t('dashboard.network'), ...rates };
@@ -115,6 +117,7 @@ export function buildDiskIoTile(localizer: Localizer, source: DashboardSource): 
     inLabel: t('dashboard.diskRead'),
     outLabel: t('dashboard.diskWrite'),
     isInApi: false,
+    lacksCounters: source.cache.lacksDiskCounters,
     missingSourceHint: t('dashboard.needsAgent'),
   });
   return { icon: 'album', tone: 'orange', label: t('dashboard.diskIo'), ...rates };

@@ -12,9 +12,8 @@ import {
 import { useActiveSlice } from 'src/hooks/useAppStore';
 import { useCurrentTime } from 'src/hooks/useCurrentTime';
 import { useLocalizer } from 'src/hooks/useLocalizer';
-import { isAgentUsable } from 'src/store/agent';
 
-import { buildNetworkView } from './viewModel';
+import { buildNetworkView, hasNetworkSource } from './viewModel';
 
 export function NetworkScreen() {
   const localizer = useLocalizer();
@@ -22,7 +21,7 @@ export function NetworkScreen() {
   const source = useActiveSlice(({ server, cache, rule }) => ({ server, cache, rule }));
   const { chart, tiles } = buildNetworkView(localizer, source, useCurrentTime());
   const { capabilities } = source.cache;
-  const hasCounters = capabilities?.networkCounters || isAgentUsable(source);
+  const hasCounters = hasNetworkSource(source);
   return (
     <ServerScreen title={title}>
       <ScrollPage refreshControl={useRefreshControl()}>

@@ -6,6 +6,7 @@ import {
 } from 'src/components/common/Chart/viewModel';
 import type { Localizer } from 'src/i18n/localization';
 import { formatKnown, joinSpoken } from 'src/i18n/phrases';
+import { isAgentUsable } from 'src/store/agent';
 import type { Tile } from 'src/types/presentation';
 
 import { buildRatePlot } from '../Dashboard/samplePlot';
@@ -14,6 +15,10 @@ import {
   type DashboardSource,
   getSampleSource,
 } from '../Dashboard/tilesViewModel';
+
+export function hasNetworkSource(source: DashboardSource): boolean {
+  return !!source.cache.capabilities?.networkCounters || isAgentUsable(source);
+}
 
 export function buildNetworkView(localizer: Localizer, source: DashboardSource, now: number) {
   const { t, format } = localizer;
