@@ -1,4 +1,4 @@
 export * from './keys';
-export { SCENARIO_DESCRIPTIONS, SCENARIO_NAMES, type ScenarioName } from './scenarios';
+export { SCENARIO_DESCRIPTIONS, SCENARIO_NAMES } from './scenarios';
 export { findByName } from './scenarios/changes';
 export { type Nas, type NasOptions, startNas } from './startNas';

@@ -22,9 +22,14 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     for (const [tourName, tour] of TOURS) {
       test(`${device} ${appearanceName} ${tourName}`, async ({ page, app, startNas }) => {
         await page.setViewportSize(viewport);
-        await runTour(tour, { page, app, startNas }, appearance, async name => {
-          await page.screenshot({ path: `screenshots/${device}-${appearanceName}/${name}.png` });
-        });
+        await runTour(
+          tour,
+          { page, app, startNas },
+          { ...appearance, sampleCount: 60 },
+          async name => {
+            await page.screenshot({ path: `screenshots/${device}-${appearanceName}/${name}.png` });
+          },
+        );
       });
     }
   }

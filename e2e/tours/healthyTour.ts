@@ -1,7 +1,16 @@
 import type { Tour } from './tour';
 
 /** Every screen of a healthy server that has the agent and a UPS. */
-export const healthyTour: Tour = async ({ page, app, ui, t, startNas, visit, closeDetail }) => {
+export const healthyTour: Tour = async ({
+  page,
+  app,
+  ui,
+  t,
+  startNas,
+  visit,
+  closeDetail,
+  fillHistory,
+}) => {
   const nas = await startNas({ withAgent: true });
   const otherNas = await startNas({ hostname: 'Attic' });
   nas.setScenario('ups');
@@ -9,6 +18,7 @@ export const healthyTour: Tour = async ({ page, app, ui, t, startNas, visit, clo
   nas.setScenario('paused-vm');
   await app.open({ servers: [{ nas }, { nas: otherNas }], settings: { quietEnabled: true } });
   await ui.getText(t('ups.online')).waitFor();
+  await fillHistory(nas);
   await visit('dashboard');
   await ui.press(t('dashboard.network'));
   await visit('network');

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { Nas, NasOptions } from 'dev/nas';
@@ -8,6 +8,7 @@ import { createNavigator, type Navigator } from '../support/navigation';
 import { loadTranslator } from '../support/translator';
 
 const TABLET_WIDTH = 768;
+const CLOCK_STEP_MS = 2500;
 
 export interface TourContext {
   page: Page;
@@ -17,6 +18,8 @@ export interface TourContext {
   startNas(options?: NasOptions): Promise<Nas>;
   /** Called once for each screen or state. */
   visit(name: string): Promise<void>;
+  /** Lets the app poll `nas` a number of times, so that its charts have points. */
+  fillHistory(nas: Nas): Promise<void>;
   /** A tablet shows a detail in a pane, which has nothing to go back from. */
   closeDetail(): Promise<void>;
 }
@@ -28,12 +31,13 @@ export interface Appearance {
   language?: string;
   theme?: 'light' | 'dark';
   fontScale?: number;
+  sampleCount?: number;
 }
 
 export async function runTour(
   tour: Tour,
   { page, app, startNas }: Pick<TourContext, 'page' | 'app' | 'startNas'>,
-  { language = 'en', theme = 'light', fontScale }: Appearance,
+  { language = 'en', theme = 'light', fontScale, sampleCount = 3 }: Appearance,
   visit: TourContext['visit'],
 ) {
   const t = await loadTranslator(language);
@@ -41,6 +45,7 @@ export async function runTour(
   const open: AppDriver['open'] = options =>
     app.open({ ...options, fontScale, settings: { language, theme, ...options?.settings } });
   const isTablet = page.viewportSize()!.width >= TABLET_WIDTH;
+  await page.clock.install();
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await tour({
     page,
@@ -49,6 +54,24 @@ export async function runTour(
     t,
     startNas,
     closeDetail: async () => (isTablet ? undefined : ui.goBack()),
+    async fillHistory(nas) {
+      const countChecks = () => nas.traffic.filter(entry => entry.operationName === 'Check').length;
+      for (let index = 0; index < sampleCount; index += 1) {
+        const checkCount = countChecks();
+        await expect
+          .poll(
+            async () => {
+              if (countChecks() === checkCount) {
+                nas.state.clockOffsetMs += CLOCK_STEP_MS;
+                await page.clock.fastForward(CLOCK_STEP_MS);
+              }
+              return countChecks();
+            },
+            { intervals: [40] },
+          )
+          .toBeGreaterThan(checkCount);
+      }
+    },
     async visit(name) {
       // Lists and sheets measure themselves over a few frames.
       for (let frame = 0; frame < 8; frame += 1) {

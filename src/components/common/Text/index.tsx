@@ -14,6 +14,9 @@ interface TextProps extends NativeTextProps {
   language?: LanguageTag;
 }
 
+/** Phones know one level of heading. */
+const HEADING_LEVEL = { 'aria-level': 1 };
+
 export function useTextStyles(language?: LanguageTag) {
   const appLanguage = useLocalizer().language;
   return usesLatinScript(language ?? appLanguage) ? poppinsStyles : systemFontStyles;
@@ -41,6 +44,7 @@ export function Text({
         color ? { color } : styles[emphasis],
         style,
       ]}
+      {...(props.role === 'heading' && HEADING_LEVEL)}
       {...props}
     >
       {needsIsolation ? isolateDirection(children) : children}
