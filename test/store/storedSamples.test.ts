@@ -18,8 +18,12 @@ describe('a store of format 1', () => {
   });
 
   test.each(Object.entries(format1))('keeps all of %s', (key, json) => {
+    // Only a reply in this process makes a server online.
+    const expected = JSON.parse(
+      key.endsWith('.connection') ? json.replace('"online"', '"unknown"') : json,
+    );
     expect({ value: listStorageEntries(state).get(key) }).toMatchObject({
-      value: JSON.parse(json),
+      value: expected,
     });
   });
 });
