@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { LiveText } from './LiveText';
 
 const DEFAULT_ICONS = {
   green: 'check-circle',
@@ -40,14 +41,9 @@ export function Banner({
     <View style={[styles.banner, { backgroundColor: tint }]}>
       <Icon name={icon} size={18} color={ink} />
       <Column gap="xxs" isFlexible>
-        <Text
-          variant="small"
-          color={ink}
-          role={tone === 'red' ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <LiveText variant="small" color={ink} role={tone === 'red' ? 'alert' : undefined}>
           {message}
-        </Text>
+        </LiveText>
         {detail ? (
           <Text variant="caption" color={ink}>
             {detail}

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING, useTheme } from 'src/theme';
 
+import { LiveText } from '../Banner/LiveText';
 import { IconButton } from '../IconButton';
 import { InputCapsule, type InputCapsuleProps } from '../InputCapsule';
 import { Column } from '../Stack';
@@ -66,15 +67,9 @@ export function FormField<Values extends FieldValues>(props: FormFieldProps<Valu
         {...inputProps}
       />
       {error ? (
-        <Text
-          variant="caption"
-          color={errorColor}
-          role="alert"
-          aria-live="polite"
-          style={styles.note}
-        >
+        <LiveText variant="caption" color={errorColor} role="alert" style={styles.note}>
           {error}
-        </Text>
+        </LiveText>
       ) : null}
       {note ? (
         <Text variant="caption" emphasis="faint" style={styles.note}>

@@ -48,6 +48,8 @@ export function InputCapsule(props: InputCapsuleProps) {
         keyboardAppearance={theme.mode}
         placeholder={fittingPlaceholder}
         placeholderTextColor={theme.faint}
+        // By default the keyboard closes before the next field has the focus.
+        submitBehavior={props.enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

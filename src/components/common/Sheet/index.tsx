@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from 'src/hooks/useLayout';
@@ -52,8 +52,22 @@ export function Sheet({ title, isClosing, onRequestClose, onClosed, children }: 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
-  const marginHorizontal = useLayout().isTablet ? (width - SIZES.formColumn) / 2 : 0;
+  const sideInset = Math.max(insets.left, insets.right);
+  const marginHorizontal = useLayout().isTablet ? (width - SIZES.formColumn) / 2 : sideInset;
   const sheetRef = useRef<BottomSheet>(null);
+  const titleRef = useRef<View>(null);
+
+  function announceOpening(snapIndex: number) {
+    if (snapIndex < 0 || !titleRef.current) {
+      return;
+    }
+    if (Platform.OS === 'ios') {
+      // VoiceOver is not notified that the control under its cursor has been hidden.
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    } else {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }
 
   useEffect(() => {
     if (!isClosing) {
@@ -79,6 +93,7 @@ export function Sheet({ title, isClosing, onRequestClose, onClosed, children }: 
   return (
     <BottomSheet
       ref={sheetRef}
+      onChange={announceOpening}
       onClose={onClosed}
       enablePanDownToClose
       topInset={insets.top + SPACING.lg}
@@ -96,14 +111,16 @@ export function Sheet({ title, isClosing, onRequestClose, onClosed, children }: 
           role="dialog"
           aria-modal
           aria-label={title}
+          // A flattened view would not receive VoiceOver's escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onRequestClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
         >
           <View style={styles.handle} />
           <Row isSpread style={styles.titleRow}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
+            <View ref={titleRef} accessible role="heading" aria-level={1} style={styles.title}>
+              <Text variant="heading">{title}</Text>
+            </View>
             <IconButton icon="close" label={t('common.close')} onPress={onRequestClose} />
           </Row>
           {children}
@@ -130,4 +147,5 @@ const useStyles = defineStyles(theme => ({
     backgroundColor: theme.line,
   },
   titleRow: { marginTop: -SPACING.xs, marginEnd: -SPACING.sm },
+  title: { flexShrink: 1 },
 }));
