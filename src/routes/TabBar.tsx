@@ -50,7 +50,8 @@ const TabButton = memo(function TabButtonView({ name, isSelected, onSelect }: Ta
       onPress={() => onSelect(name)}
       style={[styles.tab, !isTablet && styles.bottomTab]}
     >
-      <View style={[styles.capsule, isSelected && styles.selectedCapsule]}>
+      {/* On Android, a flattened view that gains a background loses its radius. */}
+      <View collapsable={false} style={[styles.capsule, isSelected && styles.selectedCapsule]}>
         <Icon name={TABS[name].icon} size={22} color={color} />
         {unreadCount > 0 && (
           <View style={styles.badge}>
@@ -131,7 +132,6 @@ const useStyles = defineStyles(theme => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.inset,
-    overflow: 'visible',
   },
   selectedCapsule: { backgroundColor: theme.tones.green.tint },
   badge: {

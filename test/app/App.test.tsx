@@ -25,7 +25,7 @@ async function launchApp({ device = createTestDevice(), settings = {} } = {}) {
   const { draft, credentials } = createSeedServer({ nas });
   await addServer(services, draft, credentials);
   updateSettings(services.store, settings);
-  render(<App services={services} />);
+  render(<App services={services} />, { unstable_validateStringsRenderedWithinText: true });
   return services;
 }
 

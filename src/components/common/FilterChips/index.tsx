@@ -67,7 +67,7 @@ export function FilterChips<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      {chips}{' '}
+      {chips}
     </ScrollView>
   );
 }

@@ -12,12 +12,13 @@ interface TileGridProps {
 /** Tiles of a last, incomplete row share its width. */
 export function TileGrid({ maxColumnCount = Infinity, children }: TileGridProps) {
   const columnCount = Math.min(useLayout().tileColumnCount, maxColumnCount);
-  const flexBasis = `${Math.floor(100 / columnCount)}%` as const;
+  // Yoga does not recompute a percentage `flexBasis` after a rotation.
+  const width = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <View style={styles.grid}>
       {Children.map(
         children,
-        child => child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
+        child => child && <View style={[styles.cell, { width }]}>{child}</View>,
       )}
     </View>
   );

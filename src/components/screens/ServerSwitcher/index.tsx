@@ -35,7 +35,8 @@ function ServerSwitcher() {
 
   function selectServer(activeServerId: string) {
     closeSheet();
-    updateSettings(store, { activeServerId });
+    // The sheet starts to close before every tab is replaced.
+    requestAnimationFrame(() => setTimeout(() => updateSettings(store, { activeServerId })));
   }
 
   function openForm(serverId?: string) {
