@@ -36,6 +36,10 @@ test('a completed check with errors is amber', async () => {
 
 test.each<[string, ArrayState]>([
   ['a rebuild', { ...CHECKING_ARRAY, parityOperation: 'rebuild' }],
+  [
+    'an unnamed operation on a degraded array',
+    { ...CHECKING_ARRAY, parityOperation: null, state: 'degraded' },
+  ],
   ['a degraded array', { ...ARRAY, state: 'degraded' }],
   ['a stopped array', { ...ARRAY, state: 'stopped' }],
 ])('%s has no parity action', async (_title, array) => {

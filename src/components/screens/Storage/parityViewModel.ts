@@ -84,6 +84,11 @@ export function buildParityCard({ t, format }: Localizer, array: ArrayState, dis
   return { title: t('parity.title'), status, figures: parityStatus === 'never_run' ? [] : lastRun };
 }
 
+/** Where the server does not name the operation, a degraded array suggests a rebuild. */
+function mayBeRebuildOrClear({ parityOperation, state }: ArrayState): boolean {
+  return parityOperation === null ? state === 'degraded' : parityOperation !== 'check';
+}
+
 export function buildParityButtons(
   t: TFunction,
   array: ArrayState,
@@ -107,7 +112,7 @@ export function buildParityButtons(
     return array.state === 'started' && hasParityDisk(disks) ? [startButton] : [];
   }
   // The same mutations would pause or cancel a rebuild, which the buttons do not promise.
-  if (array.parityOperation === 'rebuild' || array.parityOperation === 'clear') {
+  if (mayBeRebuildOrClear(array)) {
     return [];
   }
 
