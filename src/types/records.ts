@@ -176,6 +176,7 @@ export interface ServerNotice {
   isArchived: boolean;
   /** Set when the notice is about a disk condition that Belfry has a rule for. */
   diskEvent: { kind: 'failure' | 'temperature' | 'usage'; diskName: string } | null;
+  isParityCheckStart: boolean;
 }
 
 /** Cumulative byte counters of one network interface (received, sent) or disk (read, written). */

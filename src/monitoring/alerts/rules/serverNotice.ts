@@ -5,13 +5,12 @@ import { DAY_MS, hasElapsed, HOUR_MS, SECOND_MS } from 'src/utils/time';
 import { CONDITION_KEYS, type Evaluation, isConditionOpen } from '../evaluation';
 
 const MAX_SEEN_NOTICE_IDS = 500;
-const PARITY_CHECK_STARTED = /parity.check started/i;
 
 /** The server files the start of every parity check as a warning. */
-function isUserStarted({ state, now }: Evaluation, notice: ServerNotice): boolean {
+function isOwnParityCheckStart({ state, now }: Evaluation, notice: ServerNotice): boolean {
   return (
     state.parityCheckSentAt !== undefined &&
-    PARITY_CHECK_STARTED.test(notice.subject) &&
+    notice.isParityCheckStart &&
     !hasElapsed(HOUR_MS, state.parityCheckSentAt, notice.createdAt ?? now)
   );
 }
@@ -21,7 +20,9 @@ function recordNotice(evaluation: Evaluation, notice: ServerNotice, isBacklog: b
   const { id, title, subject, description, createdAt, diskEvent } = notice;
   const isCritical = notice.importance === 'alert';
   const key = diskEvent && CONDITION_KEYS[diskEvent.kind](diskEvent.diskName);
-  const isKnownToUser = key ? isConditionOpen(evaluation, key) : isUserStarted(evaluation, notice);
+  const isKnownToUser = key
+    ? isConditionOpen(evaluation, key)
+    : isOwnParityCheckStart(evaluation, notice);
   // One more read raises Belfry's own critical alert, which notifies in place of this warning.
   const isAlertImminent = key !== null && key in counters.streaks && !isCritical;
   const shouldNotify = !isBacklog && !isKnownToUser && !isAlertImminent;

@@ -30,6 +30,7 @@ const IMPORTANCES = { ALERT: 'alert', WARNING: 'warning' } as const;
 // Such as `Unraid Disk 2 error`, `Unraid Parity disk temperature`, `Unraid Cache disk disk utilization`.
 const DISK_EVENT_TITLE = /^Unraid (.+?)(?: disk)* (error|temperature|utilization)$/;
 const DISK_EVENTS = { error: 'failure', temperature: 'temperature', utilization: 'usage' } as const;
+const PARITY_CHECK_START_SUBJECT = /parity.check started/i;
 
 function parseDiskEvent(title: string): ServerNotice['diskEvent'] {
   const [, diskLabel = '', eventName = null] = DISK_EVENT_TITLE.exec(title) ?? [];
@@ -58,6 +59,7 @@ export function convertNotices({ unread, archive }: NotificationsReply): ServerN
         createdAt: reply.timestamp,
         isArchived: !unread.includes(reply),
         diskEvent: parseDiskEvent(reply.title ?? ''),
+        isParityCheckStart: PARITY_CHECK_START_SUBJECT.test(reply.subject ?? ''),
       });
     }
   }
