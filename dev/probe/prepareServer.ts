@@ -6,6 +6,7 @@ import type { Services } from 'src/monitoring/services';
 import { selectServers } from 'src/store/slices';
 import type { Address, ServerDraft } from 'src/types/server';
 import {
+  type CandidateUrls,
   listAddresses,
   parseAddress,
   parseAgentAddress,
@@ -14,7 +15,6 @@ import {
 
 import { ProbeInputError, type ProbeOptions } from './options';
 
-type Candidates = AddressTestInput['candidates'];
 type Resolver = (input: AddressTestInput) => Promise<{ address: Address }>;
 
 /** Adds the server to the store, or updates the one that an earlier run stored. Returns its id. */
@@ -25,7 +25,7 @@ export async function prepareServer(services: Services, { t }: Localizer, option
     throw new Error(`--state ${options.statePath} has a newer format, and was left unchanged`);
   }
 
-  function requireCandidates({ candidates, error }: ParsedAddress): Candidates {
+  function requireCandidates({ candidates, error }: ParsedAddress): CandidateUrls {
     if (error) {
       throw new ProbeInputError('unreachable', t(`addressErrors.${error}`));
     }
@@ -39,7 +39,7 @@ export async function prepareServer(services: Services, { t }: Localizer, option
   const pinnedAddresses = stored ? listAddresses(stored) : [];
 
   /** Sends a request only when the scheme or the pin is still unknown. */
-  async function findAddress(candidates: Candidates, resolve: Resolver): Promise<Address> {
+  async function findAddress(candidates: CandidateUrls, resolve: Resolver): Promise<Address> {
     const [baseUrl] = candidates;
     const pin = pinnedAddresses.find(each => each.baseUrl === baseUrl)?.pin ?? null;
     if (pin || (candidates.length === 1 && !allowSelfSigned)) {

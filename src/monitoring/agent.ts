@@ -78,8 +78,14 @@ export async function refreshAgent(services: Services, serverId: string, topics:
   }
 
   const { client, status, cpuTempC } = agent;
-  async function readTopic<Item>(topic: AgentTopic, read?: () => Promise<Item[]>) {
-    return topics.includes(topic) ? ((await read?.().catch(() => null)) ?? []) : undefined;
+  async function readTopic<Item>(
+    topic: AgentTopic,
+    readItems?: () => Promise<Item[]>,
+  ): Promise<Item[] | undefined> {
+    if (!topics.includes(topic)) {
+      return undefined;
+    }
+    return readItems ? readItems().catch(() => []) : [];
   }
   const [disks, vms, network, usage] = await Promise.all([
     readTopic('disks', client?.readDisks),

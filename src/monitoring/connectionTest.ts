@@ -8,16 +8,17 @@ import { EMPTY_CACHE } from 'src/types/cache';
 import type { Problem } from 'src/types/problem';
 import type { Reading } from 'src/types/reading';
 import type { Address, Credentials } from 'src/types/server';
+import type { CandidateUrls } from 'src/utils/address';
 import { SECOND_MS } from 'src/utils/time';
 
+import { isConnectionFailure } from './problems';
 import { buildEndpoint } from './routing';
 
 /** For an https candidate that has an http one after it, where a firewall may drop packets. */
 const FALLBACK_TIMEOUT_MS = 4 * SECOND_MS;
 
 export interface AddressTestInput {
-  /** Base URLs to try in order, from `parseAddress`. */
-  candidates: [string, ...string[]];
+  candidates: CandidateUrls;
   credentials: Credentials;
   allowSelfSigned: boolean;
   /** Addresses whose certificates are already pinned. */
@@ -55,8 +56,8 @@ async function attemptWithPin<Result>(
   return isFirstUse && fingerprint ? attempt({ baseUrl, pin: fingerprint }) : result;
 }
 
-function hasMetNoCertificate({ kind, cause }: Problem): boolean {
-  return cause === 'tls_handshake' || (!cause && (kind === 'unreachable' || kind === 'timeout'));
+function hasMetNoCertificate(problem: Problem): boolean {
+  return problem.cause === 'tls_handshake' || isConnectionFailure(problem);
 }
 
 /** Finds the scheme and the pin at which an Unraid API answers the capability probe. */

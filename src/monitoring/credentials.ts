@@ -4,7 +4,11 @@ import type { Credentials } from 'src/types/server';
 
 export type StoredCredentials = Omit<Credentials, 'apiKey'> & { apiKey: string | null };
 
-const NO_CREDENTIALS: StoredCredentials = { apiKey: null, agentToken: null, proxyHeaders: [] };
+export const NO_CREDENTIALS: StoredCredentials = {
+  apiKey: null,
+  agentToken: null,
+  proxyHeaders: [],
+};
 
 /** Rejects with a `ProblemError` when the keystore fails. */
 export async function readCredentials(

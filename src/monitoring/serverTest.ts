@@ -1,5 +1,6 @@
 import type { RequestOptions, TransportDevice } from 'src/networking/transport/httpClient';
 import { buildKeyCreationUrl } from 'src/networking/unraid/keyCreationUrl';
+import type { CandidateUrls } from 'src/utils/address';
 
 import {
   type AddressTestInput,
@@ -10,13 +11,11 @@ import {
   testAgent,
 } from './connectionTest';
 
-type Candidates = AddressTestInput['candidates'];
-
 /** Every address of one server, with the secrets that go to them. */
 export interface ConnectionPlan extends Omit<AddressTestInput, 'candidates'> {
-  home: Candidates;
-  away: Candidates | null;
-  agent: Candidates | null;
+  home: CandidateUrls;
+  away: CandidateUrls | null;
+  agent: CandidateUrls | null;
 }
 
 export interface ServerTestResult {
@@ -52,7 +51,7 @@ export function hasPassedCompletely({ home, away, agent }: ServerTestResult): bo
 /** For an address typed without a scheme, a probe with no key finds the one that answers. */
 export async function findKeyCreationUrl(
   device: TransportDevice,
-  candidates: Candidates,
+  candidates: CandidateUrls,
 ): Promise<string> {
   if (candidates.length === 1) {
     return buildKeyCreationUrl(candidates[0]);

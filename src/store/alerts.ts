@@ -5,14 +5,19 @@ import type { AppStore } from './state';
 
 export const MAX_ALERTS_PER_SERVER = 200;
 
+function getRetentionRank({ read, severity }: Alert): number {
+  if (read) {
+    return 0;
+  }
+  return severity === 'critical' ? 2 : 1;
+}
+
 /** Past the limit, the oldest read alerts are dropped first, and unread critical ones last. */
 export function insertAlerts(feed: Alert[], newAlerts: Alert[]): Alert[] {
   if (newAlerts.length === 0) {
     return feed;
   }
   const alerts = [...newAlerts, ...feed];
-  const getRetentionRank = (alert: Alert) =>
-    alert.read ? 0 : alert.severity === 'critical' ? 2 : 1;
   const dropped = [...alerts]
     .reverse()
     .sort((first, second) => getRetentionRank(first) - getRetentionRank(second))

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-const nullableNumber = v.nullable(v.number());
+import { nullableNumber, nullableString } from './nullableSchemas';
 
 /** The fields of a VM that only the agent reports. */
 export const vmResourcesSchema = v.object({
@@ -26,7 +26,7 @@ const smartAttributeSchema = v.object({
   value: nullableNumber,
   worst: nullableNumber,
   threshold: nullableNumber,
-  rawValue: v.nullable(v.string()),
+  rawValue: nullableString,
   hasFailed: v.boolean(),
 });
 export type SmartAttribute = v.InferOutput<typeof smartAttributeSchema>;

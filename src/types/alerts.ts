@@ -2,10 +2,10 @@ import * as v from 'valibot';
 
 import { listOfValid } from 'src/utils/lenientSchemas';
 
+import { nullableNumber, nullableString } from './nullableSchemas';
 import { problemSchema } from './problem';
 import { containerStateSchema, vmStateSchema } from './records';
 
-const nullableNumber = v.nullable(v.number());
 const overLimit = { value: v.number(), limit: v.number() };
 
 /** What happened, as data. Title and body are derived from it in the current language. */
@@ -50,7 +50,7 @@ const alertSchema = v.object({
   severity: v.picklist(['critical', 'warning', 'info']),
   event: alertEventSchema,
   /** Disks, containers and VMs are identified by name. */
-  targetId: v.nullable(v.string()),
+  targetId: nullableString,
   createdAt: v.number(),
   read: v.boolean(),
   /** False while a notification is still owed. */

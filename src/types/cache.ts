@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { agentStatusSchema, diskSmartSchema, vmResourcesSchema } from './agentRecords';
+import { nullableNumber, nullableString } from './nullableSchemas';
 import { problemSchema } from './problem';
 import {
   arrayStateSchema,
@@ -16,7 +17,7 @@ import {
 
 const connectionSchema = v.object({
   status: v.picklist(['online', 'offline', 'unknown', 'auth_failed']),
-  lastSeenAt: v.nullable(v.number()),
+  lastSeenAt: nullableNumber,
   problem: v.nullable(problemSchema),
   /** The address that answered last, or that `problem` came from. */
   route: v.picklist(['home', 'away']),
@@ -28,7 +29,7 @@ const partStatusSchema = v.object({
   /** The result of the latest attempt. `pending` means that there has been none. */
   state: v.picklist(['pending', 'ok', 'off', 'forbidden', 'failed']),
   /** When the part's cached records were read. */
-  fetchedAt: v.nullable(v.number()),
+  fetchedAt: nullableNumber,
 });
 type PartStatus = v.InferOutput<typeof partStatusSchema>;
 export type PartState = PartStatus['state'];
@@ -98,9 +99,9 @@ export const serverCacheSchema = v.object({
   /** Newest first. */
   parityHistory: v.array(parityRunSchema),
   /** Null until a configured agent has been asked. */
-  agent: v.nullable(v.object({ status: agentStatusSchema, cpuTempC: v.nullable(v.number()) })),
+  agent: v.nullable(v.object({ status: agentStatusSchema, cpuTempC: nullableNumber })),
   /** Changes whenever the server's own notifications do, so that they are listed only then. */
-  noticesRevision: v.nullable(v.string()),
+  noticesRevision: nullableString,
 });
 export type ServerCache = v.InferOutput<typeof serverCacheSchema>;
 

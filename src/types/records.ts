@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
+import { nullableNumber, nullableString } from './nullableSchemas';
+
 // Times are epoch milliseconds. Null means that the server did not report the value.
-const nullableNumber = v.nullable(v.number());
-const nullableString = v.nullable(v.string());
 
 export const metricSampleSchema = v.object({
   ts: v.number(),
@@ -71,11 +71,14 @@ export const arrayStateSchema = v.object({
 });
 export type ArrayState = v.InferOutput<typeof arrayStateSchema>;
 
+/** In display order. */
+export const DISK_ROLES = ['parity', 'data', 'cache', 'boot'] as const;
+
 export const diskSchema = v.object({
   /** Model and serial number. Disks are tracked by `name`, the slot. */
   id: v.string(),
   name: v.string(),
-  role: v.picklist(['parity', 'data', 'cache', 'boot']),
+  role: v.picklist(DISK_ROLES),
   sizeB: nullableNumber,
   /** Null for parity disks, and for all members of a pool but the first. */
   usedB: nullableNumber,

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 
+import { nullableString } from './nullableSchemas';
+
 export const REFRESH_INTERVALS_SEC = [5, 10, 30, 60] as const;
 
 const addressSchema = v.object({
   /** Scheme, host and optional port, with no trailing slash. */
   baseUrl: v.string(),
   /** SHA-256 of the self-signed certificate that the user trusts for this address. */
-  pin: v.nullable(v.string()),
+  pin: nullableString,
 });
 
 export const serverSchema = v.object({
@@ -21,7 +23,7 @@ export const serverSchema = v.object({
   /** The optional Unraid Management Agent. `baseUrl` excludes `/api/v1`. */
   agent: v.nullable(addressSchema),
   /** Replaces `[IP]` in container web UI links. */
-  linkHost: v.nullable(v.string()),
+  linkHost: nullableString,
   sortOrder: v.number(),
   createdAt: v.number(),
 });

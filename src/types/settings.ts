@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { nullableNumber, nullableString } from './nullableSchemas';
+
 const timeOfDaySchema = v.pipe(v.string(), v.isoTime());
 
 // Each field has its own fallback, so one invalid value does not reset the others.
@@ -12,10 +14,10 @@ export const settingsSchema = v.object({
   quietStart: v.fallback(timeOfDaySchema, '22:00'),
   quietEnd: v.fallback(timeOfDaySchema, '07:00'),
   backgroundChecks: v.fallback(v.boolean(), true),
-  activeServerId: v.fallback(v.nullable(v.string()), null),
+  activeServerId: v.fallback(nullableString, null),
   notificationPromptShown: v.fallback(v.boolean(), false),
   notificationPermissionRequested: v.fallback(v.boolean(), false),
-  lastBackgroundCheckAt: v.fallback(v.nullable(v.number()), null),
+  lastBackgroundCheckAt: v.fallback(nullableNumber, null),
 });
 
 export const alertRuleSchema = v.object({

@@ -18,9 +18,11 @@ const ROOT_DOT = /\.(?=:|$)/;
 type AddressError =
   'empty' | 'too_long' | 'scheme' | 'credentials' | 'space' | 'port' | 'ip' | 'invalid';
 
+/** Base URLs to try, in order. */
+export type CandidateUrls = [string, ...string[]];
+
 export type ParsedAddress =
-  /** Base URLs to try, in order. */
-  { candidates: [string, ...string[]]; error: null } | { candidates: null; error: AddressError };
+  { candidates: CandidateUrls; error: null } | { candidates: null; error: AddressError };
 
 function findAuthorityError(authority: string): AddressError | null {
   if (authority.includes('@')) {

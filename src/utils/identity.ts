@@ -18,6 +18,11 @@ export function reuseEqualRecords<Item extends { name: string }>(previous: Item[
 
 /** Names key rows and alert conditions, so only the first record of each name is kept. */
 export function dropDuplicateNames<Item extends { name: string }>(items: Item[]): Item[] {
-  const seenNames = new Set<string>();
-  return items.filter(item => !seenNames.has(item.name) && seenNames.add(item.name));
+  const firstByName = new Map<string, Item>();
+  for (const item of items) {
+    if (!firstByName.has(item.name)) {
+      firstByName.set(item.name, item);
+    }
+  }
+  return [...firstByName.values()];
 }

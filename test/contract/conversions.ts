@@ -5,9 +5,9 @@ import { convertOnDemandPart } from 'src/networking/unraid/convert/onDemandParts
 import { convertReading } from 'src/networking/unraid/convert/reading';
 import { filterSmartPasses, smartReplySchema } from 'src/networking/unraid/convert/smart';
 import { convertUsageFrame } from 'src/networking/unraid/convert/usage';
-import { requireData } from 'src/networking/unraid/graphqlClient';
 import { parseGraphqlReply } from 'src/networking/unraid/graphqlReply';
 import { convertMutationReply } from 'src/networking/unraid/mutations';
+import { requireData } from 'src/networking/unraid/partErrors';
 import { parseRoots } from 'src/networking/unraid/queryRoots';
 import { EMPTY_CACHE } from 'src/types/cache';
 

@@ -1,9 +1,11 @@
 import {
   buildConnectionPlan,
   isConnectionUnchanged,
+} from 'src/components/screens/ServerForm/connectionPlan';
+import {
   listNewRecipients,
   listPlainHttpUrls,
-} from 'src/components/screens/ServerForm/connectionPlan';
+} from 'src/components/screens/ServerForm/consentUrls';
 import { buildFormSchema, buildInitialValues } from 'src/components/screens/ServerForm/formValues';
 import {
   buildTestSteps,

@@ -54,7 +54,8 @@ export function clearRemovedTargets(
   targets: { name: string }[],
 ): void {
   const currentKeys = new Set(targets.map(target => getKey(target.name)));
-  clearConditions(evaluation, key => key.startsWith(getKey('')) && !currentKeys.has(key));
+  const keyPrefix = getKey('');
+  clearConditions(evaluation, key => key.startsWith(keyPrefix) && !currentKeys.has(key));
 }
 
 /** A warning of the server does not stand in for a critical alert, which sounds in quiet hours. */

@@ -20,9 +20,10 @@ import { convertLogs, logsReplySchema } from './convert/logs';
 import { convertNetworkCounters, networkReplySchema } from './convert/network';
 import { convertOnDemandPart } from './convert/onDemandParts';
 import { filterSmartPasses, smartReplySchema } from './convert/smart';
-import { createGraphqlClient, type GraphqlClient, requireData } from './graphqlClient';
+import { createGraphqlClient, type GraphqlClient } from './graphqlClient';
 import { buildMutation, convertMutationReply } from './mutations';
 import { OPERATIONS } from './operations';
+import { requireData } from './partErrors';
 import { ServerReader } from './ServerReader';
 import { subscribeToUsage } from './usageSubscription';
 

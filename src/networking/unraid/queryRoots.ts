@@ -11,8 +11,8 @@ import { dockerReplySchema } from './convert/containers';
 import { notificationsReplySchema } from './convert/notices';
 import { infoReplySchema, meReplySchema, metricsReplySchema } from './convert/system';
 import { vmsReplySchema } from './convert/vms';
-import { classifyPartError } from './graphqlClient';
 import type { GraphqlReply } from './graphqlReply';
+import { classifyPartError } from './partErrors';
 
 const ROOT_SCHEMAS = {
   info: infoReplySchema,

@@ -6,6 +6,7 @@ import { useCurrentTime } from 'src/hooks/useCurrentTime';
 import { useLocalizer } from 'src/hooks/useLocalizer';
 import { useRefresh } from 'src/hooks/useRefresh';
 import { describeProblem } from 'src/i18n/describeProblem';
+import { isConnectionFailure } from 'src/monitoring/problems';
 import type { PartName } from 'src/types/cache';
 import type { Problem } from 'src/types/problem';
 import { SECOND_MS } from 'src/utils/time';
@@ -90,15 +91,13 @@ export function ConnectionStatus({ part, problem }: { part: PartName; problem: P
       />
     );
   }
-  // Being out of reach is an everyday state that needs no explanation on every screen.
-  const isOutOfReach =
-    !problem.cause && (problem.kind === 'unreachable' || problem.kind === 'timeout');
+  // A connection failure is common, and needs no explanation on every screen.
   return (
     <Banner
       tone="amber"
       icon="cloud-off"
       message={dataAge}
-      detail={isOutOfReach ? undefined : cause}
+      detail={isConnectionFailure(problem) ? undefined : cause}
       actions={actions}
     />
   );

@@ -37,7 +37,9 @@ export function sortNewestFirst(alerts: Alert[]): Alert[] {
 
 export function filterAlerts(alerts: Alert[], { serverId, severity }: FeedFilter): Alert[] {
   return alerts.filter(
-    alert => [ALL, alert.serverId].includes(serverId) && [ALL, alert.severity].includes(severity),
+    alert =>
+      (serverId === ALL || alert.serverId === serverId) &&
+      (severity === ALL || alert.severity === severity),
   );
 }
 

@@ -3,16 +3,13 @@ import { formatKnown } from 'src/i18n/phrases';
 import type { Figure } from 'src/types/presentation';
 import type { ParityRun } from 'src/types/records';
 
-import { describeParityStatus } from '../Storage/parityViewModel';
+import { buildErrorCountFigure, describeParityStatus } from '../Storage/parityViewModel';
 
-export function buildParityRunCard({ t, format }: Localizer, run: ParityRun) {
+export function buildParityRunCard(localizer: Localizer, run: ParityRun) {
+  const { t, format } = localizer;
   const figures: Figure[] = [
     { label: t('parity.duration'), value: formatKnown(run.durationSec, format.duration) },
-    {
-      label: t('parity.errors'),
-      value: formatKnown(run.errors, format.integer),
-      tone: run.errors ? 'red' : undefined,
-    },
+    buildErrorCountFigure(localizer, run.errors),
   ];
   return {
     date: format.date(run.finishedAt),

@@ -6,7 +6,7 @@ import { type ScrollView, StyleSheet } from 'react-native';
 import { Banner, Button, Column, FormScreen, Header, ScrollPage } from 'src/components/common';
 import { useAppNavigation, useRouteParams } from 'src/hooks/useAppNavigation';
 import { useServices } from 'src/hooks/useServices';
-import { readCredentials } from 'src/monitoring/credentials';
+import { NO_CREDENTIALS, readCredentials } from 'src/monitoring/credentials';
 import type { Services } from 'src/monitoring/services';
 import { getSlice } from 'src/store/slices';
 import { SIZES, SPACING } from 'src/theme';
@@ -97,8 +97,7 @@ async function loadSavedServer(
     return { server, credentials: await readCredentials(device.secrets, server.id) };
   } catch {
     // With a failing keystore the form still opens, and asks for the key.
-    const credentials = { apiKey: null, agentToken: null, proxyHeaders: [] };
-    return { server, credentials, hasReadError: true };
+    return { server, credentials: NO_CREDENTIALS, hasReadError: true };
   }
 }
 

@@ -15,11 +15,10 @@ import type { Address } from 'src/types/server';
 import {
   buildConnectionPlan,
   getConnectionSignature,
-  listNewRecipients,
   listPinnedAddresses,
-  listPlainHttpUrls,
   mergePins,
 } from './connectionPlan';
+import { listNewRecipients, listPlainHttpUrls } from './consentUrls';
 import type { SavedServer, ServerFormValues } from './formValues';
 
 const URL_FIELDS = { home: 'url', away: 'awayUrl', agent: 'agentUrl' } as const;
@@ -89,8 +88,10 @@ export function useConnectionTest(
       result.away?.address,
       result.agent?.address,
     ]);
-    for (const role of canConnect(result) ? (['home', 'away', 'agent'] as const) : []) {
-      setAddress(role, result[role]?.address.baseUrl ?? '');
+    if (canConnect(result)) {
+      for (const role of ['home', 'away', 'agent'] as const) {
+        setAddress(role, result[role]?.address.baseUrl ?? '');
+      }
     }
     const test = { plan, result, signature: getConnectionSignature(form.getValues()) };
     setLastTest(test);

@@ -108,14 +108,13 @@ export function useServerForm(saved: SavedServer | null) {
       return;
     }
     const test = currentTest ?? (await runTest());
+    if (!test) {
+      return;
+    }
     // A second address or agent that does not answer can be saved once its failure has been shown.
-    const isAcceptable = currentTest ? canConnect : hasPassedCompletely;
+    const isAcceptable = currentTest ? canConnect(test.result) : hasPassedCompletely(test.result);
     // The fields stay editable during the test, so they are validated again.
-    if (
-      test &&
-      isAcceptable(test.result) &&
-      (await form.trigger(undefined, { shouldFocus: true }))
-    ) {
+    if (isAcceptable && (await form.trigger(undefined, { shouldFocus: true }))) {
       const draft = buildDraft(form.getValues(), getTestedAddresses(test.result));
       await commitAndClose(() => storeServer(draft, test.plan.credentials));
     }
@@ -134,15 +133,13 @@ export function useServerForm(saved: SavedServer | null) {
   }
 
   async function confirmAndDelete({ server }: SavedServer) {
-    const title = t('serverForm.deleteTitle', { name: server.name });
-    if (
-      await confirm({
-        title,
-        message: t('serverForm.deleteMessage'),
-        confirmLabel: t('serverForm.delete'),
-        isDestructive: true,
-      })
-    ) {
+    const confirmation = {
+      title: t('serverForm.deleteTitle', { name: server.name }),
+      message: t('serverForm.deleteMessage'),
+      confirmLabel: t('serverForm.delete'),
+      isDestructive: true,
+    };
+    if (await confirm(confirmation)) {
       await runTask('delete', () => commitAndClose(() => deleteServer(services, server.id)));
     }
   }

@@ -46,14 +46,19 @@ function estimateSecondsLeft(
   return (sizeB * (1 - parityProgressPct / 100)) / paritySpeedBps;
 }
 
-export function buildParityCard({ t, format }: Localizer, array: ArrayState, disks: Disk[]) {
+export function buildErrorCountFigure({ t, format }: Localizer, errorCount: number | null): Figure {
+  return {
+    label: t('parity.errors'),
+    value: formatKnown(errorCount, format.integer),
+    tone: errorCount ? 'red' : undefined,
+  };
+}
+
+export function buildParityCard(localizer: Localizer, array: ArrayState, disks: Disk[]) {
+  const { t, format } = localizer;
   const { parityStatus, parityErrors, parityProgressPct } = array;
   const status = describeParityStatus(t, parityStatus, parityErrors);
-  const errors: Figure = {
-    label: t('parity.errors'),
-    value: formatKnown(parityErrors, format.integer),
-    tone: parityErrors ? 'red' : undefined,
-  };
+  const errors = buildErrorCountFigure(localizer, parityErrors);
 
   if (isParityActive(array)) {
     const duration = formatKnown(estimateSecondsLeft(array, disks), format.duration);

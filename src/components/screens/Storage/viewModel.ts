@@ -4,11 +4,9 @@ import type { HeroContent, ListCardContent } from 'src/components/common';
 import type { Localizer } from 'src/i18n/localization';
 import { formatKnown } from 'src/i18n/phrases';
 import type { Chip, Figure, IconName, Tone } from 'src/types/presentation';
-import type { ArrayState, Disk } from 'src/types/records';
+import { type ArrayState, type Disk, DISK_ROLES } from 'src/types/records';
 import type { AlertRule } from 'src/types/settings';
 import { computePercent, hasDiskFailed, isDiskHot } from 'src/utils/health';
-
-const DISK_ROLES: Disk['role'][] = ['parity', 'data', 'cache', 'boot'];
 
 const DISK_TONES: Record<Disk['status'], Tone> = {
   ok: 'green',

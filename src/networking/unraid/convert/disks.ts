@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Disk } from 'src/types/records';
+import { type Disk, DISK_ROLES } from 'src/types/records';
 import { dropDuplicateNames, indexByName } from 'src/utils/identity';
 import { nullOnError } from 'src/utils/lenientSchemas';
 
@@ -99,11 +99,9 @@ function markUnlisted(disk: Disk, hasUnparsedRecord: boolean): Disk {
   };
 }
 
-const ROLE_ORDER: Disk['role'][] = ['parity', 'data', 'cache', 'boot'];
-
 function compareSlots(first: Disk, second: Disk): number {
   const padNumbers = (name: string) => name.replace(/\d+/g, digits => digits.padStart(4, '0'));
-  const roleDifference = ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role);
+  const roleDifference = DISK_ROLES.indexOf(first.role) - DISK_ROLES.indexOf(second.role);
   return roleDifference || (padNumbers(first.name) < padNumbers(second.name) ? -1 : 1);
 }
 

@@ -6,8 +6,8 @@ import { parseOrNull } from 'src/utils/lenientSchemas';
 
 import { listOfRecords, optionalAmount, optionalText, requiredText } from '../../replyFields';
 import type { OnDemandPart, OnDemandReading } from '../../serverConnection';
-import { classifyPartError } from '../graphqlClient';
 import type { GraphqlReply } from '../graphqlReply';
+import { classifyPartError } from '../partErrors';
 import { parityHistorySchema } from './parity';
 import { KILOBYTE, scaleAmount } from './units';
 import { convertUps, upsReplySchema } from './ups';

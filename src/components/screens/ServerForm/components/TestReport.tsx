@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Section } from 'src/components/common';
 import { useDevice } from 'src/hooks/useServices';
 import type { AddressTestResult, AgentTestResult } from 'src/monitoring/connectionTest';
+import { isConnectionFailure } from 'src/monitoring/problems';
 import type { ServerTestResult } from 'src/monitoring/serverTest';
 import type { Address } from 'src/types/server';
 import { resolvesToLocalNetwork } from 'src/utils/hosts';
@@ -39,13 +40,13 @@ function AddressReport({
   const { t } = useTranslation();
   const device = useDevice();
   const { baseUrl } = result.address;
-  const { kind, cause, location, fingerprint } = result.problem ?? {};
+  const { location, fingerprint } = result.problem ?? {};
   // A refused local network permission looks like a server that does not answer.
   const mayLackPermission =
     device.requiresLocalNetworkPermission &&
     resolvesToLocalNetwork(baseUrl) &&
-    !cause &&
-    (kind === 'unreachable' || kind === 'timeout');
+    result.problem !== null &&
+    isConnectionFailure(result.problem);
   return (
     <>
       <TestSteps steps={buildTestSteps(t, result)} />
