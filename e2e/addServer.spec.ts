@@ -1,8 +1,9 @@
 import { ADMIN_KEY } from 'dev/nas';
 
 import { expectHeader, listStoredServers, readStoredKey } from './steps/appState';
-import { enterFirstServer, getField, getTestStep } from './steps/serverForm';
+import { enterFirstServer, getTestStep } from './steps/serverForm';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 
 test('acceptance 1: a tested server is saved, and the Dashboard shows its CPU', async ({
   app,

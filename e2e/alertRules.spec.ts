@@ -1,8 +1,8 @@
 import { findByName } from 'dev/nas';
 
 import { expectHeader, getAlertCards, listNotifications } from './steps/appState';
-import { getField } from './steps/serverForm';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 
 test('acceptance 7: 53 °C read twice raises one critical alert, and a third read no other', async ({
   app,

@@ -1,8 +1,9 @@
 import { PROXY_HEADERS } from 'dev/nas';
 
 import { expectHeader, listStoredServers } from './steps/appState';
-import { enterFirstServer, getField, openEditForm } from './steps/serverForm';
+import { enterFirstServer, openEditForm } from './steps/serverForm';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 
 test.describe('with an away address in the form', () => {
   test.beforeEach(async ({ app, ui, nas, page }) => {

@@ -1,8 +1,9 @@
 import { BELFRY_KEY, NO_ARRAY_KEY, VIEWER_KEY } from 'dev/nas';
 
 import { expectHeader, listStoredServers } from './steps/appState';
-import { enterFirstServer, getField, getTestStep } from './steps/serverForm';
+import { enterFirstServer, getTestStep } from './steps/serverForm';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 
 const FAILURES = [
   ['unreachable', 'Server answers', 'Nothing answers at this address'],

@@ -1,8 +1,9 @@
 import { ADMIN_KEY, BELFRY_KEY } from 'dev/nas';
 
 import { expectHeader, getAlertCards, listStoredServers, readStoredKey } from './steps/appState';
-import { fillServerForm, getField, getTestStep, openEditForm } from './steps/serverForm';
+import { fillServerForm, getTestStep, openEditForm } from './steps/serverForm';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 
 test('acceptance 3: a revoked key sets auth_failed and asks for a new one', async ({
   app,

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { HOUR_MS } from 'src/utils/time';
 
 import { expectHeader, suspendApp } from './steps/appState';
-import { fillServerForm, getField } from './steps/serverForm';
+import { fillServerForm } from './steps/serverForm';
 import { expect, test } from './support/fixtures';
+import { getField } from './support/locators';
 
 /** Hidden elements and labels count too: the server's name is nowhere in the document. */
 async function expectLocked(page: Page) {

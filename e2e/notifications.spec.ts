@@ -1,8 +1,9 @@
 import type { NotificationPress } from 'src/types/notifier';
 
 import { expectHeader, listNotifications, suspendApp } from './steps/appState';
-import { fillServerForm, getField, openEditForm } from './steps/serverForm';
+import { fillServerForm, openEditForm } from './steps/serverForm';
 import { test as base, expect } from './support/fixtures';
+import { getField } from './support/locators';
 
 const NEVER_ASKED = {
   settings: { notificationPromptShown: false },

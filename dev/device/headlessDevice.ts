@@ -1,11 +1,11 @@
 import type { HeadlessDevice } from 'src/types/device';
 
+import { createEnglishLocale } from './englishLocale';
 import { createMemorySecrets } from './memorySecrets';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeNetwork } from './nodeNetwork';
 import { createOffsetClock } from './offsetClock';
 import { createRecordingNotifier } from './recordingNotifier';
-import { createSettableLocale } from './settableLocale';
 
 function createStandIns() {
   return {
@@ -14,7 +14,7 @@ function createStandIns() {
     secrets: createMemorySecrets(),
     clock: createOffsetClock(),
     notifier: createRecordingNotifier(),
-    locale: createSettableLocale(),
+    locale: createEnglishLocale(),
   } satisfies HeadlessDevice;
 }
 

@@ -1,7 +1,7 @@
 import { addSecretControls, type ControlledSecrets } from './storageControls';
 
-export function createMemorySecrets(initialValues: Record<string, string> = {}): ControlledSecrets {
-  const values = new Map(Object.entries(initialValues));
+export function createMemorySecrets(): ControlledSecrets {
+  const values = new Map<string, string>();
   return addSecretControls({
     get: async name => values.get(name) ?? null,
     async set(name, value) {

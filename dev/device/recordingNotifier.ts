@@ -1,9 +1,4 @@
-import type {
-  AlertNotification,
-  ChannelNames,
-  NotificationPress,
-  Notifier,
-} from 'src/types/notifier';
+import type { AlertNotification, NotificationPress, Notifier } from 'src/types/notifier';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -15,8 +10,6 @@ export interface DeliveredNotification {
 export interface RecordingNotifier extends Notifier {
   /** Oldest first. Without permission nothing is delivered and `schedule` rejects. */
   delivered: DeliveredNotification[];
-  channelNames: ChannelNames | null;
-  permissionRequestCount: number;
   settingsOpenCount: number;
   setPermission(permission: NotificationPermission): void;
   /** While true, `schedule` rejects. */
@@ -42,12 +35,8 @@ export function createRecordingNotifier({
 
   const notifier: RecordingNotifier = {
     delivered: [],
-    channelNames: null,
-    permissionRequestCount: 0,
     settingsOpenCount: 0,
-    async configureChannels(names) {
-      notifier.channelNames = names;
-    },
+    async configureChannels() {},
     async schedule(alert, silent) {
       if (isFailing || permission !== 'granted') {
         throw new Error(`Notification "${alert.id}" was not posted`);
@@ -56,7 +45,6 @@ export function createRecordingNotifier({
       onDelivered?.({ alert, silent });
     },
     async requestPermission() {
-      notifier.permissionRequestCount += 1;
       if (permission === 'undetermined') {
         permission = (await promptForPermission()) ? 'granted' : 'denied';
       }

@@ -32,7 +32,3 @@ export async function openEditForm(ui: Navigator, name = 'Tower') {
 export function getTestStep(page: Page, label: string) {
   return page.getByRole('group', { name: label });
 }
-
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).and(page.locator('input'));
-}

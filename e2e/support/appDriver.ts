@@ -7,6 +7,8 @@ import { createSeed } from 'dev/preview/seed';
 import { createSeedServer, type SeedServerOptions } from 'dev/preview/server/seedServer';
 import type { AppSettings } from 'src/types/settings';
 
+import { getRefreshableList } from './locators';
+
 const PULL_DISTANCE_PX = 120;
 
 interface OpenOptions {
@@ -64,9 +66,7 @@ export function createAppDriver(page: Page) {
     },
     /** Scrolls the first refreshable list on screen to its top and drags it down. */
     async pullToRefresh() {
-      const list = page
-        .locator('[data-testid="refresh-control"]:not([aria-hidden="true"] *):visible > *')
-        .first();
+      const list = getRefreshableList(page);
       await list.evaluate(element => (element.scrollTop = 0));
       await list.hover();
       const { x, y, width, height } = (await list.boundingBox())!;
@@ -93,7 +93,6 @@ export function createAppDriver(page: Page) {
     dumpStorage: bindControl('dumpStorage'),
     writeStorage: bindControl('writeStorage'),
     getSecret: bindControl('getSecret'),
-    removeSecret: bindControl('removeSecret'),
     getRequestedUrls: bindControl('getRequestedUrls'),
   };
 }

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { getField, getRefreshableList, NOT_ARIA_HIDDEN } from './locators';
+
 export type TabName = 'dashboard' | 'storage' | 'containers' | 'vms' | 'alerts';
 
 function matchLabelStart(text: string): RegExp {
@@ -21,9 +23,7 @@ export function createNavigator(page: Page, t: TFunction) {
   /** Scrolls the virtualised list until it has mounted the row. */
   async function revealRow(name: string) {
     const row = getButton(name);
-    const list = page
-      .locator('[data-testid="refresh-control"]:not([aria-hidden="true"] *):visible > *')
-      .first();
+    const list = getRefreshableList(page);
     await list.evaluate(element => (element.scrollTop = 0));
     for (let attempt = 0; attempt < 100 && !(await row.isVisible()); attempt += 1) {
       await list.evaluate(element => (element.scrollTop += element.clientHeight / 2));
@@ -38,20 +38,16 @@ export function createNavigator(page: Page, t: TFunction) {
     getButton,
     pressInSheet,
     revealRow,
-    /** Only the screen in front: the others stay mounted, hidden from accessibility. */
+    /** Matches only on the focused screen. */
     getText: (text: string | RegExp) =>
-      page
-        .getByText(text)
-        .and(page.locator(':not([aria-hidden="true"] *)'))
-        .filter({ visible: true }),
+      page.getByText(text).and(page.locator(NOT_ARIA_HIDDEN)).filter({ visible: true }),
     press: (name: string) => getButton(name).first().click(),
     openTab: (name: TabName) =>
       page.getByRole('tab', { name: matchLabelStart(t(`tabs.${name}`)) }).click(),
     openRow: async (name: string) => (await revealRow(name)).click(),
     openSwitcher: () => page.getByRole('button', { name: t('switcher.open') }).click(),
     goBack: () => getButton(t('common.back')).click(),
-    fillField: (label: string, value: string) =>
-      page.getByLabel(label, { exact: true }).and(page.locator('input')).fill(value),
+    fillField: (label: string, value: string) => getField(page, label).fill(value),
   };
 }
 

@@ -5,8 +5,10 @@ import { updateCache } from 'src/store/slices';
 import { EMPTY_CACHE } from 'src/types/cache';
 import { MINUTE_MS } from 'src/utils/time';
 
-import { connectTestApp, createDraft, createTestApp, CREDENTIALS } from './support/testApp';
-import { runWithTimers, startTestNas } from './support/testNetwork';
+import { createDraft, CREDENTIALS } from '../support/serverDraft';
+import { startTestNas } from '../support/standIn';
+import { connectTestApp, createTestApp } from './support/testApp';
+import { runWithTimers } from './support/testNetwork';
 
 const [STOP, RESTART, UPDATE] = ['stop', 'restart', 'update'].map(verb => ({
   target: 'container',
@@ -72,7 +74,7 @@ test('an action goes to its own server when the user switches at once', async ()
   const otherNas = await startTestNas();
   const result = app.runAction(STOP);
   app.suspend();
-  await addServer(app.services, createDraft(otherNas), CREDENTIALS);
+  await addServer(app.services, createDraft(otherNas.httpUrl), CREDENTIALS);
   expect(await result).toBeNull();
   expect(app.nas.traffic.at(-1)).toBe(app.listMutations()[0]);
   expect(app.session.connection).toBeNull();
@@ -182,7 +184,7 @@ test('an action is not sent to an address that was entered after the tap', async
   const app = await connectTestApp();
   const otherNas = await startTestNas();
   const result = app.runAction(STOP);
-  await editServer(app.services, app.serverId, createDraft(otherNas), CREDENTIALS);
+  await editServer(app.services, app.serverId, createDraft(otherNas.httpUrl), CREDENTIALS);
   await result;
   expect([...app.listMutations(), ...otherNas.traffic]).toEqual([]);
 });

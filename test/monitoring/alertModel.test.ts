@@ -9,16 +9,11 @@ import { getSlice, updateSlice } from 'src/store/slices';
 import { createServerSlice } from 'src/store/state';
 import { MINUTE_MS } from 'src/utils/time';
 
+import { createDraft } from '../support/serverDraft';
+
 const SERVER = {
+  ...createDraft('https://nas.example.test', { refreshSec: 60 }),
   id: 'server-1',
-  name: 'Tower',
-  baseUrl: 'https://nas.example.test',
-  pin: null,
-  allowSelfSigned: false,
-  refreshSec: 60,
-  away: null,
-  agent: null,
-  linkHost: null,
   sortOrder: 0,
   createdAt: 0,
 };

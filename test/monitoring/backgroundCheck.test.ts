@@ -4,14 +4,15 @@ import { updateSettings } from 'src/store/settings';
 import { getSlice } from 'src/store/slices';
 import { MINUTE_MS } from 'src/utils/time';
 
-import { connectTestApp, createDraft, createTestApp, CREDENTIALS } from './support/testApp';
-import { startTestNas } from './support/testNetwork';
+import { createDraft, CREDENTIALS } from '../support/serverDraft';
+import { startTestNas } from '../support/standIn';
+import { connectTestApp, createTestApp } from './support/testApp';
 
 async function addNas(app, scenario) {
   const nas = await startTestNas();
   nas.setScenario(scenario);
   const away = { baseUrl: nas.httpsUrl, pin: nas.fingerprint };
-  return (await addServer(app.services, createDraft(nas, { away }), CREDENTIALS)).id;
+  return (await addServer(app.services, createDraft(nas.httpUrl, { away }), CREDENTIALS)).id;
 }
 
 test('a hanging server holds up no other, and the run ends within 25 s', async () => {

@@ -4,8 +4,8 @@ import { refreshPart } from 'src/monitoring/onDemandParts';
 import { MAX_TEMPERATURE_POINTS, recordTemperatures } from 'src/monitoring/temperatureHistory';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from 'src/utils/time';
 
+import { waitUntil } from '../support/standIn';
 import { connectTestApp, createTestApp } from './support/testApp';
-import { waitUntil } from './support/testNetwork';
 
 test('failures back off up to 60 s, and a success restores the interval', async () => {
   const app = await connectTestApp();

@@ -3,8 +3,9 @@ import { ADMIN_KEY, AGENT_TOKEN, VIEWER_KEY } from 'dev/nas';
 import { testAddress, testAgent } from 'src/monitoring/connectionTest';
 import { parseAddress } from 'src/utils/address';
 
-import { CREDENTIALS } from './support/testApp';
-import { createTestNetwork, runWithTimers, startTestNas, toRemoteUrl } from './support/testNetwork';
+import { CREDENTIALS } from '../support/serverDraft';
+import { startTestNas } from '../support/standIn';
+import { createTestNetwork, runWithTimers, toRemoteUrl } from './support/testNetwork';
 
 let nas;
 let device;

@@ -1,7 +1,7 @@
 import { watchContainerUsage } from 'src/monitoring/containerUsage';
 
+import { waitUntil } from '../support/standIn';
 import { connectTestApp } from './support/testApp';
-import { waitUntil } from './support/testNetwork';
 
 /** Resolves once a frame of every running container has arrived. */
 async function startWatching() {

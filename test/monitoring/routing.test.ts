@@ -2,7 +2,8 @@ import { PROXY_HEADERS } from 'dev/nas';
 import { editServer } from 'src/monitoring/servers';
 import { MINUTE_MS } from 'src/utils/time';
 
-import { connectTestApp, createTestApp, CREDENTIALS, isMutation } from './support/testApp';
+import { CREDENTIALS } from '../support/serverDraft';
+import { connectTestApp, createTestApp, isMutation } from './support/testApp';
 import { toRemoteUrl } from './support/testNetwork';
 
 const WITH_AWAY = {

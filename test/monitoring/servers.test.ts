@@ -14,8 +14,10 @@ import {
 import { selectActiveServerId, selectServers } from 'src/store/slices';
 import { EMPTY_CACHE } from 'src/types/cache';
 
-import { connectTestApp, createTestApp, CREDENTIALS } from './support/testApp';
-import { startTestNas, toRemoteUrl, waitUntil } from './support/testNetwork';
+import { CREDENTIALS } from '../support/serverDraft';
+import { startTestNas, waitUntil } from '../support/standIn';
+import { connectTestApp, createTestApp } from './support/testApp';
+import { toRemoteUrl } from './support/testNetwork';
 
 const NEW_CREDENTIALS = { ...CREDENTIALS, apiKey: BELFRY_KEY };
 const PROXY_HEADER = { baseUrl: 'https://proxy.test', name: 'X-Secret', value: 'proxy-secret' };

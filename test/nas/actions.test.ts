@@ -1,5 +1,6 @@
 import { findByName } from 'dev/nas';
-import { postQuery, runQuery, sendRequest, startTestNas, waitUntil } from './client';
+import { startTestNas, waitUntil } from '../support/standIn';
+import { postQuery, runQuery, sendRequest } from './client';
 
 function setArrayState(nas, desiredState) {
   return runQuery(
@@ -38,7 +39,7 @@ test('aliased mutations run in order after the client has disconnected', async (
 });
 
 test('a slow update answers 504 and later gives the container a new id', async () => {
-  const nas = await startTestNas({}, 'container-updates', 'slow-update');
+  const nas = await startTestNas({ scenarios: ['container-updates', 'slow-update'] });
   const container = findByName(nas.state.containers, 'plex');
   const { id } = container;
   const reply = await postQuery(
@@ -52,7 +53,7 @@ test('a slow update answers 504 and later gives the container a new id', async (
 });
 
 test('a paused VM stops only after a resume', async () => {
-  const nas = await startTestNas({}, 'paused-vm');
+  const nas = await startTestNas({ scenarios: ['paused-vm'] });
   const vm = findByName(nas.state.vms, 'Ubuntu Server');
   const { errors } = await runQuery(nas, `mutation { vm { stop(id: "${vm.id}") } }`);
   expect(errors[0].message).toContain('domain is not running');
@@ -64,7 +65,7 @@ test('a paused VM stops only after a resume', async () => {
 });
 
 test('a parity check starts although the missing history fails the mutation', async () => {
-  const nas = await startTestNas({}, 'no-parity-history');
+  const nas = await startTestNas({ scenarios: ['no-parity-history'] });
   const { errors } = await runQuery(nas, 'mutation { parityCheck { start(correct: false) } }');
   expect(errors[0].message).toContain('Parity history file not found');
   expect(nas.state.parity.status).toBe('RUNNING');
@@ -74,7 +75,7 @@ test.each([
   ['4.37', 37],
   ['4.25', 0],
 ])('on %s a paused parity check resumes from %i percent', async (apiVersion, progress) => {
-  const nas = await startTestNas({ apiVersion }, 'parity-paused');
+  const nas = await startTestNas({ apiVersion, scenarios: ['parity-paused'] });
   await runQuery(nas, 'mutation { parityCheck { resume } }');
   const { data } = await runQuery(nas, '{ array { parityCheckStatus { status progress } } }');
   expect(data.array.parityCheckStatus).toEqual({ status: 'RUNNING', progress });
@@ -96,7 +97,7 @@ test.each([
 ])(
   'with isArrayEncrypted %s, a start without a passphrase ends %s',
   async (isEncrypted, expectedState) => {
-    const nas = await startTestNas({}, 'array-stopped');
+    const nas = await startTestNas({ scenarios: ['array-stopped'] });
     nas.setScenario('encrypted-array', isEncrypted);
     await setArrayState(nas, 'START');
     expect(nas.state.arrayState).toBe(expectedState);

@@ -1,5 +1,6 @@
 import { AGENT_TOKEN, findByName } from 'dev/nas';
-import { sendRequest, startTestNas } from './client';
+import { startTestNas } from '../support/standIn';
+import { sendRequest } from './client';
 
 async function readAgent(nas, path) {
   const headers = { authorization: `Bearer ${AGENT_TOKEN}` };
@@ -20,15 +21,18 @@ test('logs include stderr', async () => {
 });
 
 test('a failing disk reads UNKNOWN', async () => {
-  const disks = await readAgent(await startTestNas({ withAgent: true }, 'failed-disk'), 'disks');
+  const disks = await readAgent(
+    await startTestNas({ withAgent: true, scenarios: ['failed-disk'] }),
+    'disks',
+  );
   expect(findByName(disks, 'disk1').smart_status).toBe('PASSED');
   expect(findByName(disks, 'disk2').smart_status).toBe('UNKNOWN');
 });
 
 test('the container list is empty while Docker is off', async () => {
-  expect(await readAgent(await startTestNas({ withAgent: true }, 'docker-off'), 'docker')).toEqual(
-    [],
-  );
+  expect(
+    await readAgent(await startTestNas({ withAgent: true, scenarios: ['docker-off'] }), 'docker'),
+  ).toEqual([]);
 });
 
 test('a counter advances by its rate over the change of the timestamp', async () => {

@@ -1,5 +1,6 @@
 import { BELFRY_KEY, findByName, NO_ARRAY_KEY, SCOPED_KEY, VIEWER_KEY } from 'dev/nas';
-import { runQuery, startTestNas } from './client';
+import { startTestNas } from '../support/standIn';
+import { runQuery } from './client';
 
 const TYPE_PROBE = '{ __type(name: "Metrics") { fields { name } } }';
 const CONTAINERS = '{ docker { containers { names state status } } }';
@@ -43,7 +44,7 @@ describe('access', () => {
     [['other-api-version'], '{ metrics { network { name } } }', 'GRAPHQL_VALIDATION_FAILED'],
     [['old-api'], '{ info { versions { core { unraid } } } }', 'GRAPHQL_VALIDATION_FAILED'],
   ])('with scenarios %j, %s is a 400', async (scenarioNames, query, code) => {
-    const reply = await runQuery(await startTestNas({}, ...scenarioNames), query);
+    const reply = await runQuery(await startTestNas({ scenarios: scenarioNames }), query);
     expect(reply).toMatchObject({ status: 400, errors: [{ extensions: { code } }] });
   });
 });
@@ -67,7 +68,9 @@ describe('reads', () => {
     ['vms-off', expect.objectContaining({ vms: { domains: null } })],
   ])('%s nulls the nearest nullable field', async (name, expectedData) => {
     const query = '{ vms { domains { id } } docker { containers { id } } }';
-    expect((await runQuery(await startTestNas({}, name), query)).data).toEqual(expectedData);
+    expect((await runQuery(await startTestNas({ scenarios: [name] }), query)).data).toEqual(
+      expectedData,
+    );
   });
 
   test.each([
@@ -79,14 +82,14 @@ describe('reads', () => {
   ])(
     '%j lists %i disks, %i disabled, %i missing',
     async (names, diskCount, mdNumDisabled, mdNumMissing) => {
-      const { data } = await runQuery(await startTestNas({}, ...names), SLOTS);
+      const { data } = await runQuery(await startTestNas({ scenarios: names }), SLOTS);
       expect(data.array.disks).toHaveLength(diskCount);
       expect(data.vars).toEqual({ mdNumDisabled, mdNumMissing });
     },
   );
 
   test('on 4.37.19, Docker off and an absent UPS leave the rest of the data', async () => {
-    const nas = await startTestNas({}, 'latest-api', 'docker-off');
+    const nas = await startTestNas({ scenarios: ['latest-api', 'docker-off'] });
     const { data } = await runQuery(
       nas,
       '{ online docker { containers { id } } upsDevices { id } }',
@@ -134,7 +137,7 @@ describe('reads', () => {
     ['4.25', 'ups', 42],
     ['4.25', 'ups-lost', 3600],
   ])('on %s, %s has a runtime of %i', async (apiVersion, name, estimatedRuntime) => {
-    const nas = await startTestNas({ apiVersion }, name);
+    const nas = await startTestNas({ apiVersion, scenarios: [name] });
     const { data } = await runQuery(nas, '{ upsDevices { battery { estimatedRuntime } } }');
     expect(data.upsDevices).toEqual([{ battery: { estimatedRuntime } }]);
   });
@@ -150,7 +153,10 @@ describe('reads', () => {
   });
 
   test('unknown-enums changes only the first record of a list', async () => {
-    const { data } = await runQuery(await startTestNas({}, 'unknown-enums'), CONTAINERS);
+    const { data } = await runQuery(
+      await startTestNas({ scenarios: ['unknown-enums'] }),
+      CONTAINERS,
+    );
     expect(data.docker.containers.slice(0, 2)).toMatchObject([
       { state: 'FUTURE_VALUE' },
       { state: 'RUNNING' },

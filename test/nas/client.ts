@@ -2,25 +2,13 @@ import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { text } from 'node:stream/consumers';
-import { setTimeout } from 'node:timers/promises';
 import { createClient } from 'graphql-ws';
 import WebSocket from 'ws';
-import { ADMIN_KEY, startNas } from 'dev/nas';
+import { ADMIN_KEY } from 'dev/nas';
 
-const cleanupSteps = [];
+const subscriptions = [];
 
-afterEach(async () => {
-  for (const cleanUp of cleanupSteps.splice(0).reverse()) {
-    await cleanUp();
-  }
-});
-
-export async function startTestNas(options = {}, ...scenarioNames) {
-  const nas = await startNas(options);
-  cleanupSteps.push(nas.close);
-  scenarioNames.forEach(name => nas.setScenario(name));
-  return nas;
-}
+afterEach(() => Promise.all(subscriptions.splice(0).map(results => results.return())));
 
 /** Resolves with the response once its headers arrive. Accepts the stand-in's certificate. */
 export async function openRequest(url, { body, ...options } = {}) {
@@ -61,12 +49,6 @@ export function openSubscription(origin, query, key = ADMIN_KEY) {
     },
   });
   const results = client.iterate({ query });
-  cleanupSteps.push(() => results.return());
+  subscriptions.push(results);
   return results;
-}
-
-export async function waitUntil(isSatisfied) {
-  while (!isSatisfied()) {
-    await setTimeout(5, undefined, { ref: false });
-  }
 }

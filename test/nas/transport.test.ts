@@ -1,13 +1,7 @@
 import { createHash } from 'node:crypto';
 import { PROXY_HEADERS, SCENARIO_NAMES } from 'dev/nas';
-import {
-  openRequest,
-  openSubscription,
-  postQuery,
-  runQuery,
-  startTestNas,
-  waitUntil,
-} from './client';
+import { startTestNas, waitUntil } from '../support/standIn';
+import { openRequest, openSubscription, postQuery, runQuery } from './client';
 
 const ONLINE = 'query Online { online }';
 const STATS = 'subscription Stats { dockerContainerStats { id memUsage } }';
@@ -41,7 +35,7 @@ describe('listeners', () => {
   test.each(['httpUrl', 'httpsUrl'])(
     'unreachable resets %s until it is disabled',
     async urlName => {
-      const nas = await startTestNas({}, 'unreachable');
+      const nas = await startTestNas({ scenarios: ['unreachable'] });
       await expect(postQuery(nas[urlName], ONLINE)).rejects.toMatchObject({ code: 'ECONNRESET' });
       nas.setScenario('unreachable', false);
       expect((await postQuery(nas[urlName], ONLINE)).status).toBe(200);
@@ -49,7 +43,7 @@ describe('listeners', () => {
   );
 
   test.each(['http-unreachable', 'http-hanging'])('%s leaves https working', async name => {
-    const nas = await startTestNas({}, name);
+    const nas = await startTestNas({ scenarios: [name] });
     await expect(
       postQuery(nas.httpUrl, ONLINE, { signal: AbortSignal.timeout(50) }),
     ).rejects.toBeDefined();
@@ -69,25 +63,25 @@ describe('listeners', () => {
     ['truncated-reply', 200, /"name":"$/],
     ['wrong-shape', 200, '"online":"unexpected"'],
   ])('%s answers %i', async (name, status, expectedText) => {
-    const nas = await startTestNas({}, name);
+    const nas = await startTestNas({ scenarios: [name] });
     const reply = await postQuery(nas.httpsUrl, ONLINE);
     expect(reply.status).toBe(status);
     expect(reply.body).toMatch(expectedText);
   });
 
   test('redirect points at the https listener', async () => {
-    const nas = await startTestNas({}, 'redirect');
+    const nas = await startTestNas({ scenarios: ['redirect'] });
     expect((await postQuery(nas.httpUrl, ONLINE)).headers.location).toBe(`${nas.httpsUrl}/graphql`);
   });
 
   test('proxy-headers admits only requests with both headers', async () => {
-    const nas = await startTestNas({}, 'proxy-headers');
+    const nas = await startTestNas({ scenarios: ['proxy-headers'] });
     expect((await postQuery(nas.httpsUrl, ONLINE)).status).toBe(302);
     expect((await postQuery(nas.httpsUrl, ONLINE, { headers: PROXY_HEADERS })).status).toBe(200);
   });
 
   test('endless-reply streams until the client disconnects', async () => {
-    const nas = await startTestNas({}, 'endless-reply');
+    const nas = await startTestNas({ scenarios: ['endless-reply'] });
     let receivedB = 0;
     for await (const chunk of await openRequest(`${nas.httpUrl}/graphql`, { method: 'POST' })) {
       receivedB += chunk.length;
@@ -124,7 +118,7 @@ describe('subscriptions', () => {
   );
 
   test('a silent subscription is counted until the client completes it', async () => {
-    const nas = await startTestNas({}, 'docker-off');
+    const nas = await startTestNas({ scenarios: ['docker-off'] });
     const results = openSubscription(nas.httpUrl, STATS);
     await waitUntil(() => nas.openSubscriptionCount === 1);
     await results.return();

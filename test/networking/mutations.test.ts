@@ -19,15 +19,15 @@ async function prepareActions(options) {
 test.each([
   ['4.37', /\{docker\{restart\(/],
   ['4.25', /docker\{stop\(.*docker\{start\(/],
-])('a restart on API %s is one mutation', async (api, expectedQuery) => {
-  const { nas, sendAction, listMutations } = await prepareActions({ api });
+])('a restart on API %s is one mutation', async (apiVersion, expectedQuery) => {
+  const { nas, sendAction, listMutations } = await prepareActions({ apiVersion });
   expect(await sendAction(RESTART_PLEX)).toBeNull();
   expect(listMutations()).toEqual([expect.stringMatching(expectedQuery)]);
   expect(findByName(nas.state.containers, 'plex').state).toBe('running');
 });
 
 test('a restart on API 4.25 starts a container that has already stopped', async () => {
-  const { nas, sendAction } = await prepareActions({ api: '4.25' });
+  const { nas, sendAction } = await prepareActions({ apiVersion: '4.25' });
   await sendAction({ ...RESTART_PLEX, name: 'duplicati' });
   expect(findByName(nas.state.containers, 'duplicati').state).toBe('running');
 });

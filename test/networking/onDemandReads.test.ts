@@ -13,15 +13,15 @@ async function connectToNas(options) {
   return { nas, cache, connection, readPart };
 }
 
-describe.each(API_VERSIONS)('the UPS on API %s', api => {
+describe.each(API_VERSIONS)('the UPS on API %s', apiVersion => {
   test('has its runtime in seconds', async () => {
-    const { readPart } = await connectToNas({ api, scenarios: ['ups-on-battery'] });
+    const { readPart } = await connectToNas({ apiVersion, scenarios: ['ups-on-battery'] });
     const { ups } = (await readPart('ups')).records;
     expect(ups).toMatchObject({ status: 'on_battery', chargePct: 64, runtimeSec: 1260 });
   });
 
   test('is null where there is none', async () => {
-    const { readPart } = await connectToNas({ api });
+    const { readPart } = await connectToNas({ apiVersion });
     expect(await readPart('ups')).toEqual({ state: 'ok', records: { ups: null } });
   });
 
@@ -32,7 +32,7 @@ describe.each(API_VERSIONS)('the UPS on API %s', api => {
       { name: 'Basic', status: 'online' },
     ],
   ])('has no invented figure when it reports only %j', async (reported, expected) => {
-    const { nas, readPart } = await connectToNas({ api });
+    const { nas, readPart } = await connectToNas({ apiVersion });
     nas.state.ups = reported;
     expect((await readPart('ups')).records.ups).toEqual({ ...expected, ...NO_FIGURES });
   });

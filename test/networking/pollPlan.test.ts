@@ -23,19 +23,19 @@ function reportApiVersion({ editReplies }, apiVersion) {
   });
 }
 
-describe.each(API_VERSIONS)('on API %s', api => {
+describe.each(API_VERSIONS)('on API %s', apiVersion => {
   test('live figures take two round trips', async () => {
-    const { nas } = await watchConnectedServer({ api });
+    const { nas } = await watchConnectedServer({ apiVersion });
     expect(nas.traffic.map(entry => entry.operationName)).toEqual(['Probe', 'Check']);
   });
 
   test('a tick is one request without the fields that seldom change', async () => {
-    const { recordQueries } = await watchConnectedServer({ api });
+    const { recordQueries } = await watchConnectedServer({ apiVersion });
     expect(await recordQueries()).toEqual([expect.not.stringMatching(SELDOM_CHANGING_FIELDS)]);
   });
 
   test('no scope wakes a disk or asks for a costly field', async () => {
-    const { nas, runCheck } = await watchServer({ api });
+    const { nas, runCheck } = await watchServer({ apiVersion });
     for (const scope of ['routine', 'ids', 'containers', 'full']) {
       expect((await runCheck({ scope, afterMs: MINUTE_MS })).connection.status).toBe('online');
     }
@@ -43,11 +43,11 @@ describe.each(API_VERSIONS)('on API %s', api => {
   });
 
   test('a change of API version is followed without an outage', async () => {
-    const { nas, runCheck } = await watchConnectedServer({ api });
+    const { nas, runCheck } = await watchConnectedServer({ apiVersion });
     nas.setScenario('other-api-version');
     const { connection, capabilities } = await runCheck({ afterMs: MINUTE_MS });
     expect(connection.status).toBe('online');
-    expect(capabilities.containerLogs).toBe(api === '4.25');
+    expect(capabilities.containerLogs).toBe(apiVersion === '4.25');
   });
 });
 
@@ -80,13 +80,13 @@ test('a new disk, container and VM get their details in the same check', async (
 });
 
 test('API 4.25 shows an outside stop at the next tick, despite its cache', async () => {
-  const { nas, runCheck } = await watchConnectedServer({ api: '4.25' });
+  const { nas, runCheck } = await watchConnectedServer({ apiVersion: '4.25' });
   findByName(nas.state.containers, 'plex').state = 'exited';
   expect(findByName((await runCheck()).containers, 'plex').state).toBe('exited');
 });
 
 test('a tick on API 4.22 uses the cached container list', async () => {
-  const watched = await watchServer({ api: '4.25' });
+  const watched = await watchServer({ apiVersion: '4.25' });
   reportApiVersion(watched, '4.22.2');
   await watched.runCheck();
   expect(await watched.recordQueries()).toEqual([expect.stringContaining('skipCache:false')]);

@@ -83,15 +83,15 @@ describe('the problem of a failed check', () => {
     expect((await runCheck()).connection.problem).toEqual({ kind: 'forbidden' });
   });
 
-  test.each(API_VERSIONS)('a malformed key is a bad key on API %s', async api => {
-    const { runCheck } = await watchServer({ api, apiKey: 'not-a-key' });
+  test.each(API_VERSIONS)('a malformed key is a bad key on API %s', async apiVersion => {
+    const { runCheck } = await watchServer({ apiVersion, apiKey: 'not-a-key' });
     expect((await runCheck()).connection.status).toBe('auth_failed');
   });
 });
 
 describe('the key', () => {
-  test.each(API_VERSIONS)('follows the probe over http on API %s', async api => {
-    const { nas, runCheck } = await watchServer({ api });
+  test.each(API_VERSIONS)('follows the probe over http on API %s', async apiVersion => {
+    const { nas, runCheck } = await watchServer({ apiVersion });
     await runCheck();
     expect(listSentKeys(nas)).toEqual([null, ADMIN_KEY]);
   });

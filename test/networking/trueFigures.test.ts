@@ -3,13 +3,13 @@ import { forgetDisk } from 'src/store/slices';
 
 import { API_VERSIONS, watchServer } from './support/watchedServer';
 
-describe.each(API_VERSIONS)('on API %s', api => {
+describe.each(API_VERSIONS)('on API %s', apiVersion => {
   let watched;
   let nas;
   let runCheck;
 
   beforeEach(async () => {
-    watched = await watchServer({ api });
+    watched = await watchServer({ apiVersion });
     ({ nas, runCheck } = watched);
   });
 

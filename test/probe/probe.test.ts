@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import { ADMIN_KEY, AGENT_TOKEN, findByName } from 'dev/nas';
 
-import { startTestNas } from '../networking/support/watchedServer';
+import { startTestNas } from '../support/standIn';
 
 const REPORT_KEYS = 'server system array disks containers vms samples alerts problem'.split(' ');
 
@@ -51,7 +51,7 @@ async function runProbe(args, variables = {}) {
 }
 
 test('the report has every record with the field names of the data model', async () => {
-  const nas = await startTestNas({ api: '4.25', scenarios: ['failed-disk'] });
+  const nas = await startTestNas({ apiVersion: '4.25', scenarios: ['failed-disk'] });
   const { exitCode, report } = await runProbe([` ${new URL(nas.httpUrl).host}/Main?tab=1 `]);
   expect([exitCode, report.problem, report.server.baseUrl]).toEqual([0, null, nas.httpUrl]);
   expect(Object.keys(report)).toEqual(REPORT_KEYS);
@@ -73,7 +73,7 @@ test('each read includes network counters and links', async () => {
 });
 
 test('--agent fills what the API does not report', async () => {
-  const nas = await startTestNas({ api: '4.25', withAgent: true });
+  const nas = await startTestNas({ apiVersion: '4.25', withAgent: true });
   const args = [nas.httpUrl, '--agent', nas.agentUrl, '--reads', '2', '--every', '0.1'];
   const { report } = await runProbe(args);
   const anyNumber = expect.any(Number);
@@ -84,7 +84,7 @@ test('--agent fills what the API does not report', async () => {
 });
 
 test('--away is read while the home address does not answer', async () => {
-  const nas = await startTestNas({ api: '4.25', scenarios: ['http-unreachable'] });
+  const nas = await startTestNas({ apiVersion: '4.25', scenarios: ['http-unreachable'] });
   const { report } = await runProbe([nas.httpUrl, '--away', nas.httpsUrl, '--allow-self-signed']);
   const away = { pin: nas.fingerprint };
   expect(report.server).toMatchObject({ status: 'online', route: 'away', away });
@@ -98,7 +98,7 @@ describe('a self-signed certificate', () => {
   });
 
   test('stays pinned in the state file', async () => {
-    const nas = await startTestNas({ api: '4.25' });
+    const nas = await startTestNas({ apiVersion: '4.25' });
     const args = [nas.httpsUrl, '--allow-self-signed', '--state', statePath];
     expect((await runProbe(args)).report.problem).toBeNull();
     nas.setScenario('changed-certificate');
@@ -108,7 +108,7 @@ describe('a self-signed certificate', () => {
 
 describe('--state', () => {
   test('remembers disks between runs, and holds no key', async () => {
-    const nas = await startTestNas({ api: '4.25' });
+    const nas = await startTestNas({ apiVersion: '4.25' });
     await runProbe([nas.httpUrl, '--state', statePath]);
     nas.setScenario('vanished-disk');
     const { report } = await runProbe([nas.httpUrl, '--state', statePath]);

@@ -5,7 +5,8 @@ import { createAppStore } from 'src/store/createAppStore';
 import { updateAlertRule, updateSettings } from 'src/store/settings';
 import { getSlice, selectServers } from 'src/store/slices';
 
-import { createCredentials, createDraft, watchServer } from '../networking/support/watchedServer';
+import { watchServer } from '../networking/support/watchedServer';
+import { createDraft, CREDENTIALS } from '../support/serverDraft';
 
 const OTHER_URL = 'http://other.invalid';
 
@@ -84,8 +85,7 @@ describe('with a server', () => {
   });
 
   describe('a kill after any write', () => {
-    const changeHost = () =>
-      editServer(services, server.id, createDraft(OTHER_URL), createCredentials());
+    const changeHost = () => editServer(services, server.id, createDraft(OTHER_URL), CREDENTIALS);
 
     function hasFalseEmptyList({ cache: { parts, containers, disks } }) {
       return (
@@ -122,7 +122,7 @@ describe('with a server', () => {
 
     test('of adding a server keeps the existing one', async () => {
       const snapshots = await recordSnapshots(storage, () =>
-        addServer(services, createDraft(OTHER_URL), createCredentials()),
+        addServer(services, createDraft(OTHER_URL), CREDENTIALS),
       );
       for (const { store } of snapshots.map(launchApp)) {
         expect(store.getState().loadError).toBeNull();
@@ -197,7 +197,7 @@ describe('with a server', () => {
     });
 
     test('in a server is reported and keeps the other servers', async () => {
-      const other = await addServer(services, createDraft(OTHER_URL), createCredentials());
+      const other = await addServer(services, createDraft(OTHER_URL), CREDENTIALS);
       const state = launchApp(corruptEntry(`server.${server.id}`)).store.getState();
       expect([state.loadError, selectServers(state)]).toEqual(['corrupt_server', [other]]);
     });

@@ -2,7 +2,8 @@ import { findByName } from 'dev/nas';
 import { checkServer } from 'src/monitoring/check';
 import { addServer } from 'src/monitoring/servers';
 
-import { createCredentials, createDraft, watchServer } from '../networking/support/watchedServer';
+import { watchServer } from '../networking/support/watchedServer';
+import { createDraft, CREDENTIALS } from '../support/serverDraft';
 
 async function measureTickBytes({ nas, device, runCheck }) {
   nas.state.fixedCpuPct += 1;
@@ -48,7 +49,7 @@ test('a metrics-only tick writes no more with more containers, alerts and server
   await large.runCheck();
   for (let serverIndex = 0; serverIndex < 3; serverIndex += 1) {
     const draft = createDraft(large.nas.httpUrl);
-    const { id } = await addServer(large.services, draft, createCredentials());
+    const { id } = await addServer(large.services, draft, CREDENTIALS);
     await checkServer(large.services, id);
   }
 

@@ -27,7 +27,6 @@ export function createControls(device: BrowserDevice, system: SystemStore) {
     dumpStorage: device.storage.dumpValues,
     writeStorage: device.storage.set,
     getSecret: device.secrets.get,
-    removeSecret: device.secrets.remove,
     getRequestedUrls: () => [...device.network.requestedUrls],
   };
 }

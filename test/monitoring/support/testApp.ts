@@ -1,5 +1,5 @@
 import { createHeadlessDevice } from 'dev/device/headlessDevice';
-import { ADMIN_KEY, findByName, type Nas, type NasOptions } from 'dev/nas';
+import { findByName, type Nas, type NasOptions } from 'dev/nas';
 import { getActionKey } from 'src/monitoring/actions/actionKey';
 import { runAction } from 'src/monitoring/actions/runAction';
 import { runBackgroundCheck } from 'src/monitoring/backgroundCheck';
@@ -11,23 +11,9 @@ import { getSlice } from 'src/store/slices';
 import type { Credentials, ServerDraft } from 'src/types/server';
 import { MINUTE_MS, SECOND_MS } from 'src/utils/time';
 
-import { createTestNetwork, runWithTimers, startTestNas } from './testNetwork';
-
-export const CREDENTIALS: Credentials = { apiKey: ADMIN_KEY, agentToken: null, proxyHeaders: [] };
-
-export function createDraft(nas: Nas, overrides?: Partial<ServerDraft>): ServerDraft {
-  return {
-    name: 'Tower',
-    baseUrl: nas.httpUrl,
-    pin: null,
-    allowSelfSigned: true,
-    refreshSec: 5,
-    away: null,
-    agent: nas.agentUrl && { baseUrl: nas.agentUrl, pin: null },
-    linkHost: null,
-    ...overrides,
-  };
-}
+import { createDraft, CREDENTIALS } from '../../support/serverDraft';
+import { startTestNas } from '../../support/standIn';
+import { createTestNetwork, runWithTimers } from './testNetwork';
 
 export const isMutation = ({ body }) => body.includes('mutation');
 
@@ -41,7 +27,8 @@ export async function createTestApp({ getDraft, credentials, ...nasOptions }: Te
   const nas = await startTestNas(nasOptions);
   const device = createHeadlessDevice({ network: createTestNetwork() });
   const services = createServices(device);
-  const draft = createDraft(nas, getDraft?.(nas));
+  const agent = nas.agentUrl && { baseUrl: nas.agentUrl, pin: null };
+  const draft = createDraft(nas.httpUrl, { agent, ...getDraft?.(nas) });
   const { id: serverId } = await addServer(services, draft, { ...CREDENTIALS, ...credentials });
 
   const app = {

@@ -1,29 +1,22 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createNodeNetwork } from 'dev/device/nodeNetwork';
-import { type Nas, type NasOptions, startNas } from 'dev/nas';
 import type { HttpRequest } from 'src/types/network';
+
+import { runningServers, waitUntil } from '../../support/standIn';
 
 /** A host name that is not local. Requests for it go to loopback. */
 const REMOTE_HOSTNAME = 'nas.example.test';
 
-const runningServers: Nas[] = [];
 const pendingRequests = new Set<HttpRequest>();
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 });
 
-afterEach(async () => {
+afterEach(() => {
   jest.useRealTimers();
-  await Promise.all(runningServers.splice(0).map(nas => nas.close()));
 });
-
-export async function startTestNas(options?: NasOptions) {
-  const nas = await startNas(options);
-  runningServers.push(nas);
-  return nas;
-}
 
 export function toRemoteUrl(loopbackUrl: string) {
   return loopbackUrl.replace('127.0.0.1', REMOTE_HOSTNAME);
@@ -67,12 +60,6 @@ function isHanging({ url }: HttpRequest) {
   return (
     scenarios.includes('hanging') || (scenarios.includes('http-hanging') && origin === nas.httpUrl)
   );
-}
-
-export async function waitUntil(predicate: () => unknown) {
-  while (!predicate()) {
-    await sleep(1, undefined, { ref: false });
-  }
 }
 
 /** Awaits `promise`. Fake time advances only while no stand-in is about to answer. */

@@ -1,35 +1,16 @@
 import { createHeadlessDevice } from 'dev/device/headlessDevice';
 import { createNodeNetwork } from 'dev/device/nodeNetwork';
-import { ADMIN_KEY, startNas } from 'dev/nas';
+import { ADMIN_KEY } from 'dev/nas';
 import { checkServer } from 'src/monitoring/check';
 import { addServer } from 'src/monitoring/servers';
 import { createServices } from 'src/monitoring/services';
 import { connectToUnraid } from 'src/networking/unraid/connect';
 import { getSlice } from 'src/store/slices';
 
+import { createDraft, CREDENTIALS } from '../../support/serverDraft';
+import { startTestNas } from '../../support/standIn';
+
 export const API_VERSIONS = ['4.25', '4.37', 'latest'];
-
-const runningServers = [];
-
-afterEach(() => Promise.all(runningServers.splice(0).map(nas => nas.close())));
-
-/** The stand-in closes after the test. */
-export async function startTestNas({ api = '4.37', scenarios = [], ...options } = {}) {
-  const nas = await startNas({ ...options, apiVersion: api === '4.25' ? '4.25' : '4.37' });
-  runningServers.push(nas);
-  nas.setScenario('latest-api', api === 'latest');
-  scenarios.forEach(name => nas.setScenario(name));
-  return nas;
-}
-
-export function createDraft(baseUrl, overrides = {}) {
-  const defaults = { name: 'Tower', pin: null, away: null, agent: null, linkHost: null };
-  return { ...defaults, baseUrl, allowSelfSigned: true, refreshSec: 5, ...overrides };
-}
-
-export function createCredentials(apiKey = ADMIN_KEY) {
-  return { apiKey, agentToken: null, proxyHeaders: [] };
-}
 
 /** The real network, with a hook for replies that no scenario of the stand-in produces. */
 function createEditingNetwork() {
@@ -48,7 +29,12 @@ function createEditingNetwork() {
 }
 
 /** Starts a stand-in and adds it to a fresh app. No request has been sent yet. */
-export async function watchServer({ apiKey, isHttps = false, draft = {}, ...nasOptions } = {}) {
+export async function watchServer({
+  apiKey = ADMIN_KEY,
+  isHttps = false,
+  draft = {},
+  ...nasOptions
+} = {}) {
   const nas = await startTestNas(nasOptions);
   const device = createHeadlessDevice({ network: createEditingNetwork() });
   const services = createServices(device);
@@ -57,7 +43,7 @@ export async function watchServer({ apiKey, isHttps = false, draft = {}, ...nasO
     isHttps
       ? createDraft(nas.httpsUrl, { pin: nas.fingerprint, ...draft })
       : createDraft(nas.httpUrl, draft),
-    createCredentials(apiKey),
+    { ...CREDENTIALS, apiKey },
   );
   const getCache = () => getSlice(services.store, server.id).cache;
 
@@ -76,8 +62,7 @@ export async function watchServer({ apiKey, isHttps = false, draft = {}, ...nasO
     getCache,
     runCheck,
     getAlerts: () => getSlice(services.store, server.id).alertLog.alerts,
-    openConnection: () =>
-      connectToUnraid(device, { ...server, headers: {} }, apiKey ?? ADMIN_KEY, {}),
+    openConnection: () => connectToUnraid(device, { ...server, headers: {} }, apiKey, {}),
 
     /** Resolves to the queries that one check sent. */
     async recordQueries(options = {}) {

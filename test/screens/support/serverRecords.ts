@@ -1,22 +1,17 @@
-import { createSettableLocale } from 'dev/device/settableLocale';
+import { createEnglishLocale } from 'dev/device/englishLocale';
 import { createLocalization } from 'src/i18n/localization';
 import { createServerSlice } from 'src/store/state';
 import type { ServerCache } from 'src/types/cache';
 import type { ArrayState, Container, Disk, MetricSample } from 'src/types/records';
 
-export const loadEnglish = createLocalization(createSettableLocale(), () => 'en').load;
+import { createDraft } from '../../support/serverDraft';
+
+export const loadEnglish = createLocalization(createEnglishLocale(), () => 'en').load;
 
 export function createSlice(cache: Partial<ServerCache>) {
   const slice = createServerSlice({
+    ...createDraft('http://tower.local'),
     id: 'tower',
-    name: 'Tower',
-    baseUrl: 'http://tower.local',
-    pin: null,
-    allowSelfSigned: false,
-    refreshSec: 5,
-    away: null,
-    agent: null,
-    linkHost: null,
     sortOrder: 0,
     createdAt: 0,
   });
