@@ -27,7 +27,7 @@ for (const [tourName, tour] of TOURS) {
   }
 }
 
-test('with reduced motion, a skeleton stands still', async ({ page, app, nas }) => {
+test('with reduced motion, a skeleton does not animate', async ({ page, app, nas }) => {
   nas.setScenario('hanging');
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open({ servers: [{ nas }] });

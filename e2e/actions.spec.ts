@@ -32,7 +32,7 @@ for (const apiVersion of API_VERSIONS) {
       await screens.launchOnTab('vms');
       const buttons = page.getByRole('button', { name: /^\w+ Ubuntu Server$/ });
       await expect(buttons).toHaveText([/Resume$/, /Stop$/]);
-      await ui.press('Resume Ubuntu Server');
+      await ui.pressButton('Resume Ubuntu Server');
       await expect(ui.getButton('Ubuntu Server, Resuming')).toBeVisible();
       await expect(ui.getButton('Stop Ubuntu Server')).toBeDisabled();
       await clock.advanceTime(2000);
@@ -45,17 +45,17 @@ for (const apiVersion of API_VERSIONS) {
 test('a failed action shows its error and the previous state', async ({ ui, nas, screens }) => {
   nas.setScenario('action-failure');
   await screens.launchOnTab('containers');
-  await ui.press('Start duplicati');
+  await ui.pressButton('Start duplicati');
   await expect(ui.getText(/could not do this: .*port is already allocated/)).toBeVisible();
   await expect(ui.getButton('duplicati, Stopped')).toBeVisible();
   await expect(ui.getButton('Start duplicati')).toBeEnabled();
-  await ui.press('Dismiss');
+  await ui.pressButton('Dismiss');
   await expect(ui.getText('could not do this')).toBeHidden();
 });
 
 test('a cancelled confirmation sends nothing', async ({ ui, nas, screens }) => {
   await screens.launchOnTab('vms');
-  await ui.press('Stop Home Assistant');
+  await ui.pressButton('Stop Home Assistant');
   await expect(ui.sheet).toContainText('cuts its power after 10 seconds');
   await ui.pressInSheet('Cancel');
   await screens.refreshServer();
@@ -94,7 +94,7 @@ test('an action stays with its server after a switch', async ({
   await expect(screens.header).toHaveAccessibleName(/Online/);
   await ui.openTab('vms');
   nas.setScenario('slow');
-  await ui.press('Start Debian Lab');
+  await ui.pressButton('Start Debian Lab');
   await ui.openSwitcher();
   await ui.pressInSheet('Attic');
   nas.setScenario('slow', false);
@@ -113,7 +113,7 @@ test('an action uses the new id of a recreated container', async ({ ui, nas, clo
   await screens.launchOnTab('containers');
   await clock.waitForIdle();
   findByName(nas.state.containers, 'duplicati').id = 'ab'.repeat(32);
-  await ui.press('Start duplicati');
+  await ui.pressButton('Start duplicati');
   await clock.advanceTime(2000);
   await expect(ui.getButton('duplicati')).toHaveAccessibleName(/^duplicati, Running/);
 });
@@ -150,7 +150,7 @@ test.describe('a container update', () => {
     await screens.expectNoAlerts();
   });
 
-  test('stays on offer after it fails', async ({ ui, nas, screens }) => {
+  test('remains available after it fails', async ({ ui, nas, screens }) => {
     nas.setScenario('action-failure');
     await screens.launchOnContainer('plex');
     await screens.confirmAction('Update plex', 'Update');

@@ -14,9 +14,9 @@ test('acceptance 1: a tested server is saved, and the Dashboard shows its CPU', 
   nas.state.osVersion = '7.2.3';
   nas.state.fixedCpuPct = 41;
   await enterFirstServer(app, ui, nas.httpUrl);
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(ui.getText('Connected to Unraid 7.2.3')).toBeVisible();
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expect(page.getByLabel(/^CPU, 41/)).toBeVisible();
   expect(await readStoredKey(app)).toBe(ADMIN_KEY);
   expect(JSON.stringify(await app.dumpStorage())).not.toContain(ADMIN_KEY);
@@ -30,7 +30,7 @@ test('acceptance 2: Unraid 6.11 blocks Save with a version message', async ({
 }) => {
   nas.setScenario('os-6.11');
   await enterFirstServer(app, ui, nas.httpUrl);
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(page.getByRole('alert')).toContainText('Unraid 6.11.5 is too old');
   await expect(getTestStep(page, 'Version, Failed')).toBeVisible();
   await expect(ui.getButton('Save')).toBeDisabled();
@@ -39,7 +39,7 @@ test('acceptance 2: Unraid 6.11 blocks Save with a version message', async ({
 test('Save tests first, so an untested 6.11 is not stored', async ({ app, ui, nas, page }) => {
   nas.setScenario('os-6.11');
   await enterFirstServer(app, ui, nas.httpUrl);
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expect(page.getByRole('alert')).toContainText('is too old');
   await expect(page.getByRole('alert')).toBeInViewport();
   expect(await listStoredServers(app)).toEqual([]);
@@ -48,16 +48,16 @@ test('Save tests first, so an untested 6.11 is not stored', async ({ app, ui, na
 test('Unraid 7.1 is saved with a warning', async ({ app, ui, nas, page }) => {
   nas.setScenario('os-7.1');
   await enterFirstServer(app, ui, nas.httpUrl);
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(ui.getText('Unraid 7.2 or later is recommended')).toBeVisible();
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expectHeader(page, 'Basement');
 });
 
 test('a pasted web UI page and a key with spaces are cleaned', async ({ app, ui, nas, page }) => {
   const pastedUrl = ` ${nas.httpUrl.toUpperCase()}/Docker?tab=2#top `;
   await enterFirstServer(app, ui, pastedUrl, ` ${ADMIN_KEY} `);
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expectHeader(page, 'Basement');
   expect(await listStoredServers(app)).toMatchObject([{ baseUrl: nas.httpUrl }]);
 });
@@ -69,7 +69,7 @@ test('an address without a scheme shows the scheme that answered', async ({
   page,
 }) => {
   await enterFirstServer(app, ui, `${new URL(nas.httpUrl).host}/graphql`);
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(getTestStep(page, `Address, Passed, ${nas.httpUrl}`)).toBeVisible();
   await expect(getField(page, 'URL')).toHaveValue(nas.httpUrl);
 });
@@ -78,7 +78,7 @@ test('plain http to a public host asks, and Cancel sends nothing', async ({ app,
   await enterFirstServer(app, ui, 'http://tower.invalid');
   // No request can leave the browser, even if the question were skipped.
   await context.setOffline(true);
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expect(ui.sheet).toContainText('tower.invalid is not a local address');
   await ui.pressInSheet('Cancel');
   await expect(ui.getButton('Save')).toBeEnabled();
@@ -87,8 +87,8 @@ test('plain http to a public host asks, and Cancel sends nothing', async ({ app,
 
 test('an empty form shows an error for each field', async ({ app, ui, page }) => {
   await app.open();
-  await ui.press('Add server');
-  await ui.press('Save');
+  await ui.pressButton('Add server');
+  await ui.pressButton('Save');
   await expect(page.getByRole('alert')).toHaveText([/Enter a name/, /address/, /API key/]);
   await expect(getField(page, 'Name')).toBeFocused();
 });
@@ -96,7 +96,7 @@ test('an empty form shows an error for each field', async ({ app, ui, page }) =>
 test('a name that is erased while Save tests is not stored', async ({ app, ui, nas }) => {
   nas.setScenario('slow');
   await enterFirstServer(app, ui, nas.httpUrl);
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expect.poll(() => nas.traffic.length).toBeGreaterThan(0);
   await ui.fillField('Name', '');
   nas.setScenario('slow', false);
@@ -113,13 +113,13 @@ test('a failing keystore keeps the form, and Save works once it recovers', async
 }) => {
   await enterFirstServer(app, ui, nas.httpUrl);
   await app.setSystemState({ areSecretsFailing: true });
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expect(page.getByRole('alert')).toContainText('secure storage is not available');
   await expect(page.getByRole('alert')).toBeInViewport();
   expect(await listStoredServers(app)).toEqual([]);
 
   await app.setSystemState({ areSecretsFailing: false });
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expectHeader(page, 'Basement');
 });
 
@@ -142,6 +142,6 @@ test('typed text is discarded only after a question', async ({ app, ui, nas, pag
 
   await ui.goBack();
   await ui.pressInSheet('Discard');
-  await ui.press('Add server');
+  await ui.pressButton('Add server');
   await expect(getField(page, 'API key')).toBeEmpty();
 });

@@ -13,7 +13,7 @@ test('the agent fills what API 4.25 lacks', async ({ ui, nas, clock, screens }) 
   await ui.openTab('containers');
   await expect(ui.getButton('gluetun')).toHaveAccessibleName(/CPU: [\d.]+%, Memory: [\d.]+\sMiB/);
   await ui.openTab('vms');
-  await ui.press('Home Assistant, Running, vCPUs: 2, Memory: 4 GiB, CPU: 12%');
+  await ui.pressButton('Home Assistant, Running, vCPUs: 2, Memory: 4 GiB, CPU: 12%');
   await expect(screens.getTile('Memory')).toContainText('4 GiB assigned');
 });
 
@@ -26,7 +26,7 @@ test('the agent gives SMART without waking a disk', async ({ ui, nas, screens })
   expect(nas.diskWakingQueries).toEqual([]);
 });
 
-test('a failing agent takes away only its own figures', async ({ ui, nas, screens }) => {
+test('a failing agent clears only its own figures', async ({ ui, nas, screens }) => {
   await screens.launchOnTab('vms');
   await expect(ui.getButton('Home Assistant')).toContainText('vCPUs');
   nas.setScenario('agent-off');
@@ -44,7 +44,7 @@ test('logs name the agent’s failure as their reason', async ({ ui, nas, screen
   await screens.launchOnContainer('plex');
   await expect(screens.getTile('Memory')).toContainText('GiB');
   nas.setScenario('agent-off');
-  await ui.press('Logs');
+  await ui.pressButton('Logs');
   await expect(ui.getText('The Management Agent doesn’t answer')).toBeVisible();
 });
 

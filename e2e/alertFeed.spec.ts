@@ -22,7 +22,7 @@ test('the feed filters by server and severity', async ({ ui, page }) => {
   await expect(getAlertCards(page)).toHaveText([/sonarr has stopped/]);
   await page.getByRole('radio', { name: 'Critical, 0' }).click();
   await expect(ui.getText('No matches')).toBeVisible();
-  await ui.press('Clear');
+  await ui.pressButton('Clear');
   await page.getByRole('radio', { name: 'Critical, 1' }).click();
   await expect(getAlertCards(page)).toHaveText([/disk2 has failed/]);
 });
@@ -30,7 +30,7 @@ test('the feed filters by server and severity', async ({ ui, page }) => {
 test('deleting the filtered server shows the alerts of the others', async ({ ui, page }) => {
   await page.getByRole('radio', { name: 'Attic' }).click();
   await openEditForm(ui, 'Attic');
-  await ui.press('Delete');
+  await ui.pressButton('Delete');
   await ui.pressInSheet('Delete');
   await ui.openTab('alerts');
   await expect(getAlertCards(page)).toHaveText([/sonarr has stopped/]);
@@ -39,7 +39,7 @@ test('deleting the filtered server shows the alerts of the others', async ({ ui,
 test('Mark as read lowers the badge, also after a relaunch', async ({ app, ui, page }) => {
   const tab = page.getByRole('tab', { name: 'Alerts' });
   await expect(tab).toHaveAccessibleName('Alerts, 2 unread');
-  await ui.press('Mark as read, disk2 has failed');
+  await ui.pressButton('Mark as read, disk2 has failed');
   await expect(tab).toHaveAccessibleName('Alerts, 1 unread');
   await app.relaunch();
   await expect(tab).toHaveAccessibleName('Alerts, 1 unread');
@@ -60,10 +60,10 @@ test('a swipe marks an alert read, and only a later tap opens it', async ({ page
 });
 
 test('Clear all asks, and a problem that continues does not return', async ({ app, ui, page }) => {
-  await ui.press('Clear all');
+  await ui.pressButton('Clear all');
   await ui.pressInSheet('Cancel');
   await expect(getAlertCards(page)).toHaveCount(2);
-  await ui.press('Clear all');
+  await ui.pressButton('Clear all');
   await ui.pressInSheet('Clear all');
   await app.runBackgroundTask();
   await expect(ui.getText('No alerts')).toBeVisible();

@@ -38,7 +38,7 @@ test.describe('from Settings', () => {
   test.beforeEach(async ({ app, ui, nas, page }) => {
     await app.open({ servers: [{ nas }] });
     await expectHeader(page, 'Tower');
-    await ui.press('Settings');
+    await ui.pressButton('Settings');
   });
 
   test('acceptance 8: at 23:00 in quiet hours, a resource warning is recorded and silent', async ({
@@ -78,7 +78,7 @@ test.describe('from Settings', () => {
   });
 
   test('a switch turns off its own kind of alert only', async ({ app, ui, nas, page }) => {
-    await ui.press('Tower');
+    await ui.pressButton('Tower');
     await page.getByRole('switch', { name: 'Container changes' }).click();
     nas.setScenario('crash-loop');
     nas.setScenario('paused-vm');
@@ -91,7 +91,7 @@ test.describe('from Settings', () => {
     ui,
     nas,
   }) => {
-    await ui.press('Tower');
+    await ui.pressButton('Tower');
     await ui.fillField('HDD temperature', '47');
     await app.setLifecycle('background');
     findByName(nas.state.disks, 'disk1').tempC = 48;
@@ -103,14 +103,14 @@ test.describe('from Settings', () => {
     ui,
     page,
   }) => {
-    await ui.press('Tower');
+    await ui.pressButton('Tower');
     await ui.fillField('HDD temperature', '500');
     await ui.fillField('CPU usage', '75');
     await expect(page.getByRole('alert')).toHaveText(
       'Not saved. Enter a whole number from 20 to 100.',
     );
     await ui.goBack();
-    await ui.press('Tower');
+    await ui.pressButton('Tower');
     await expect(getField(page, 'HDD temperature')).toHaveValue('50');
     await expect(getField(page, 'CPU usage')).toHaveValue('75');
   });
@@ -141,7 +141,7 @@ test.describe('from Settings', () => {
     nas,
     page,
   }) => {
-    await ui.press('Tower');
+    await ui.pressButton('Tower');
     await page.getByRole('switch', { name: 'Unraid’s own warnings' }).click();
     nas.setScenario('server-warning');
     await app.runBackgroundTask();

@@ -9,7 +9,7 @@ test('with the toggle off, a self-signed certificate is a TLS error and http is 
   page,
 }) => {
   await enterFirstServer(app, ui, new URL(nas.httpsUrl).host);
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(page.getByRole('alert')).toContainText('certificate is not trusted');
   await expect(ui.getButton('Save')).toBeDisabled();
   expect(await app.getRequestedUrls()).toEqual([`${nas.httpsUrl}/graphql`]);
@@ -24,11 +24,11 @@ test('with the toggle on, the test shows the fingerprint and Save pins it', asyn
 }) => {
   await enterFirstServer(app, ui, nas.httpsUrl);
   await page.getByRole('switch', { name: 'Allow self-signed certificate' }).click();
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(
     getTestStep(page, `Certificate, Passed, SHA-256 fingerprint, ${nas.fingerprint}`),
   ).toBeVisible();
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expectHeader(page, 'Basement');
   expect(await listStoredServers(app)).toMatchObject([{ pin: nas.fingerprint }]);
 });
@@ -43,15 +43,15 @@ test('a changed certificate gets no request until the user trusts it', async ({
   nas.setScenario('changed-certificate');
   await app.open({ servers: [{ nas, draft }] });
   await expect(ui.getText('certificate has changed')).toBeVisible();
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(
     getTestStep(page, `Certificate, Failed, SHA-256 fingerprint, ${nas.fingerprint}`),
   ).toBeVisible();
   expect(nas.traffic).toEqual([]);
 
-  await ui.press('Trust this certificate');
+  await ui.pressButton('Trust this certificate');
   await expect(ui.getText('Connected to Unraid')).toBeVisible();
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expectHeader(page, 'Tower');
   expect(await listStoredServers(app)).toMatchObject([{ pin: nas.fingerprint }]);
 });
@@ -60,8 +60,8 @@ test('leaving the form with a newly trusted certificate asks first', async ({ ap
   const draft = { baseUrl: nas.httpsUrl, pin: nas.fingerprint, allowSelfSigned: true };
   nas.setScenario('changed-certificate');
   await app.open({ servers: [{ nas, draft }] });
-  await ui.press('Test connection');
-  await ui.press('Trust this certificate');
+  await ui.pressButton('Test connection');
+  await ui.pressButton('Trust this certificate');
   await expect(ui.getText('Connected to Unraid')).toBeVisible();
   await ui.goBack();
   await expect(ui.sheet).toContainText('Discard your changes?');
@@ -73,7 +73,7 @@ test('a saved address that needed no pin does not trust a new certificate unaske
   nas,
 }) => {
   await app.open({ servers: [{ nas, draft: { baseUrl: nas.httpsUrl, allowSelfSigned: true } }] });
-  await ui.press('Test connection');
+  await ui.pressButton('Test connection');
   await expect(ui.getButton('Trust this certificate')).toBeVisible();
   expect(nas.traffic).toEqual([]);
 });

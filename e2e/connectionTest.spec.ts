@@ -22,7 +22,7 @@ test('the test stops at the step that fails and names the cause', async ({
   for (const [scenario, stepName, message] of FAILURES) {
     await test.step(scenario, async () => {
       nas.setScenario(scenario);
-      await ui.press('Test connection');
+      await ui.pressButton('Test connection');
       await expect(page.getByRole('alert')).toContainText(message);
       await expect(getTestStep(page, `${stepName}, Failed`)).toBeVisible();
       await expect(getTestStep(page, 'Rights, Not checked')).toBeVisible();
@@ -39,12 +39,12 @@ test('a redirect and then its certificate are fixed with buttons', async ({
 }) => {
   nas.setScenario('redirect');
   await enterFirstServer(app, ui, nas.httpUrl);
-  await ui.press('Test connection');
-  await ui.press('Use the https address');
+  await ui.pressButton('Test connection');
+  await ui.pressButton('Use the https address');
   await expect(getField(page, 'URL')).toHaveValue(nas.httpsUrl);
-  await ui.press('Trust this certificate');
+  await ui.pressButton('Trust this certificate');
   await expect(ui.getText('Connected to Unraid')).toBeVisible();
-  await ui.press('Save');
+  await ui.pressButton('Save');
   await expectHeader(page, 'Basement');
   expect(await listStoredServers(app)).toMatchObject([
     { baseUrl: nas.httpsUrl, allowSelfSigned: true },
@@ -62,8 +62,8 @@ test('the offline banner leads to a test that offers the local network setting o
   nas.setScenario('unreachable');
   await app.pullToRefresh();
   await expect(ui.getText('Showing data from')).toBeVisible();
-  await ui.press('Test connection');
-  await ui.press('Allow local network');
+  await ui.pressButton('Test connection');
+  await ui.pressButton('Allow local network');
   expect(await app.getSettingsOpenCount()).toBe(1);
 });
 
@@ -73,7 +73,7 @@ test("Create a key opens the server's page with only the rights that the app use
   nas,
 }) => {
   await enterFirstServer(app, ui, new URL(nas.httpUrl).host, '');
-  await ui.press('Create a key');
+  await ui.pressButton('Create a key');
   await expect
     .poll(async () => (await app.getOpenedLinks()).map(decodeURIComponent))
     .toEqual([
@@ -83,7 +83,7 @@ test("Create a key opens the server's page with only the rights that the app use
 
 test('Create a key asks for the address first', async ({ app, ui, page }) => {
   await enterFirstServer(app, ui, '');
-  await ui.press('Create a key');
+  await ui.pressButton('Create a key');
   await expect(page.getByRole('alert')).toHaveText('Enter the server’s address.');
   await expect(getField(page, 'URL')).toBeFocused();
   expect(await app.getOpenedLinks()).toEqual([]);
@@ -100,7 +100,7 @@ test('the test lists the rights that a key lacks', async ({ app, ui, nas, page }
     [NO_ARRAY_KEY, 'Rights, Warning, Not allowed: ARRAY: READ_ANY'],
   ] as const) {
     await ui.fillField('API key', apiKey);
-    await ui.press('Test connection');
+    await ui.pressButton('Test connection');
     await expect(getTestStep(page, expectedLabel)).toBeVisible();
   }
 });

@@ -57,7 +57,7 @@ test('a web UI opens on the server’s host and the published port', async ({
     { privatePort: 80, publicPort, type: 'TCP' },
   ];
   await screens.launchOnContainer('nextcloud');
-  await ui.press('Open web UI');
+  await ui.pressButton('Open web UI');
   await expect.poll(app.getOpenedLinks).toEqual([`${nas.httpUrl}/`]);
 });
 
@@ -83,12 +83,12 @@ test('hostile names and log lines stay text', async ({ page, ui, nas, screens })
   }
   await ui.openTab('containers');
   await screens.searchList('$t(x)');
-  await ui.press('Stop $t(x)');
+  await ui.pressButton('Stop $t(x)');
   await expect(ui.sheet).toContainText('Stop $t(x)?');
   await ui.pressInSheet('Cancel');
   await screens.searchList('plex');
-  await ui.press('plex');
-  await ui.press('Logs');
+  await ui.pressButton('plex');
+  await ui.pressButton('Logs');
   await expect(page.getByRole('log')).toContainText(markup);
   await expect(page.locator('#root b, img[src="x"]')).toHaveCount(0);
 });
@@ -103,7 +103,7 @@ test.describe('on the large server', () => {
     await expect(page.getByRole('radio')).toHaveText(['All4', 'Running0', 'Stopped4']);
     await page.getByRole('radio', { name: 'Running' }).click();
     await expect(ui.getText('No matches')).toBeVisible();
-    await ui.press('Clear');
+    await ui.pressButton('Clear');
     await expect(page.getByRole('radio', { name: 'All, 100' })).toBeChecked();
   });
 

@@ -63,7 +63,7 @@ test('a counter reset drops the rate instead of showing a wrong one', async ({
   screens,
 }) => {
   await screens.launchOnTab('dashboard');
-  await ui.press('Network');
+  await ui.pressButton('Network');
   await clock.advanceTime(1000);
   await expect(screens.getTile('Receiving now')).toContainText('2 MB/s');
   nas.setScenario('counter-reset');
@@ -76,7 +76,7 @@ test('a counter reset drops the rate instead of showing a wrong one', async ({
 test('API 4.25 says why the network is not reported', async ({ ui, nas, screens }) => {
   nas.state.apiVersion = '4.25';
   await screens.launchOnTab('dashboard');
-  await ui.press('Network, Not reported, Needs API 4.35 or the Management Agent');
+  await ui.pressButton('Network, Not reported, Needs API 4.35 or the Management Agent');
   await expect(ui.getText('This needs a newer Unraid API')).toBeVisible();
 });
 

@@ -35,8 +35,8 @@ test('a stored alert follows a change of language in Settings', async ({ page, a
   await app.open({ servers: [{ nas }] });
   await ui.openTab('alerts');
   await expect(ui.getText('disk2 has failed')).toBeVisible();
-  await ui.press('Settings');
-  await ui.press('Language');
+  await ui.pressButton('Settings');
+  await ui.pressButton('Language');
   await page.getByRole('radio', { name: 'Français' }).click();
   await frenchUi.goBack();
   await expect(ui.getText(t('alertTitle.disk_failed', { name: 'disk2' }))).toBeVisible();
@@ -60,8 +60,8 @@ test.describe('Arabic', () => {
     const t = await loadTranslator('ar');
     const ui = createNavigator(page, t);
     await ui.openTab('containers');
-    await ui.press('gluetun');
-    await ui.press(t('logs.title'));
+    await ui.pressButton('gluetun');
+    await ui.pressButton(t('logs.title'));
     await expect(page.getByRole('log').getByText('INFO').first()).toHaveCSS('direction', 'ltr');
   });
 });

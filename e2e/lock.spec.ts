@@ -47,7 +47,7 @@ test.describe('after unlocking at launch', () => {
     await app.answerSystemDialog('Cancel');
     await expectLocked(page);
     await expect(page.getByRole('alert')).toHaveCount(0);
-    await ui.press('Unlock');
+    await ui.pressButton('Unlock');
     await app.answerSystemDialog('Approve');
     await expectHeader(page, 'Tower');
   });
@@ -75,14 +75,14 @@ test.describe('after unlocking at launch', () => {
     await app.setSystemState({ isAuthenticatorAvailable: false });
     await suspendApp(app, 61_000);
     await expect.poll(app.isCoverEnabled).toBe(false);
-    await ui.press('Settings');
+    await ui.pressButton('Settings');
     await expect(ui.getText('This device has no passcode')).toBeVisible();
     await expect(getLockSwitch(page)).not.toBeChecked();
     await expect(getLockSwitch(page)).toBeDisabled();
   });
 
   test('acceptance 10: turning the lock off authenticates first', async ({ app, ui, page }) => {
-    await ui.press('Settings');
+    await ui.pressButton('Settings');
     await getLockSwitch(page).click();
     await app.answerSystemDialog('Fail');
     await expect(page.getByRole('alert')).toContainText('That didn’t work');
@@ -99,20 +99,20 @@ test.describe('after unlocking at launch', () => {
     await suspendApp(app, 61_000);
     await app.answerSystemDialog('Fail');
     await expect(page.getByRole('alert')).toContainText('That didn’t work');
-    await ui.press('Use passcode');
+    await ui.pressButton('Use passcode');
     await expect(page.getByRole('dialog', { name: 'Simulated passcode' })).toBeVisible();
     await app.answerSystemDialog('Approve');
     await expectHeader(page, 'Tower');
   });
 
   test('a form that the lock closed reopens with its text', async ({ app, ui, nas, page }) => {
-    await ui.press('Settings');
-    await ui.press('Add server');
+    await ui.pressButton('Settings');
+    await ui.pressButton('Add server');
     await fillServerForm(ui, nas.httpUrl);
     await suspendApp(app, 61_000);
     await app.answerSystemDialog('Approve');
-    await ui.press('Settings');
-    await ui.press('Add server');
+    await ui.pressButton('Settings');
+    await ui.pressButton('Add server');
     await expect(getField(page, 'URL')).toHaveValue(nas.httpUrl);
     await ui.goBack();
     await expect(ui.sheet).toContainText('Discard your changes?');
@@ -128,7 +128,7 @@ test('acceptance 10: 59 s in the background returns to the same screen', async (
   await page.clock.install();
   await app.open({ servers: [{ nas }], settings: { biometricLock: true } });
   await app.answerSystemDialog('Approve');
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   await expect(getLockSwitch(page)).toBeVisible();
   // Paused, so that the test's own duration does not add to the 59 s.
   await page.clock.pauseAt(Date.now() + 60_000);
@@ -142,7 +142,7 @@ test('acceptance 10: 59 s in the background returns to the same screen', async (
 
 test('acceptance 10: turning the lock on authenticates first', async ({ app, ui, nas, page }) => {
   await app.open({ servers: [{ nas }] });
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   await getLockSwitch(page).click();
   await app.answerSystemDialog('Cancel');
   await expect(getLockSwitch(page)).toBeEnabled();

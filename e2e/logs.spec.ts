@@ -40,8 +40,8 @@ for (const apiVersion of API_VERSIONS) {
     }) => {
       const expectedText = writeLog(nas, 250).slice(-200).join('\n');
       await screens.launchOnContainer('gluetun');
-      await ui.press('Logs');
-      await ui.press('Copy all');
+      await ui.pressButton('Logs');
+      await ui.pressButton('Copy all');
       await expect(ui.getText('Copied')).toBeVisible();
       expect(await page.getByRole('log').innerText()).toBe(expectedText);
       expect(await app.readClipboard()).toBe(expectedText);
@@ -58,8 +58,8 @@ test('Follow reads every 5 s, and only while it is on', async ({
 }) => {
   const countReads = () => listRequests(nas, 'Logs').length;
   await screens.launchOnTab('containers');
-  await ui.press('gluetun');
-  await ui.press('Logs');
+  await ui.pressButton('gluetun');
+  await ui.pressButton('Logs');
   await clock.advanceTime(10_000);
   expect(countReads()).toBe(1);
   await page.getByRole('switch', { name: 'Follow' }).click();
@@ -76,7 +76,7 @@ test('Follow reads every 5 s, and only while it is on', async ({
 test('Follow stops behind another tab of a tablet', async ({ page, ui, nas, clock, screens }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   await screens.launchOnTab('containers');
-  await ui.press('Logs');
+  await ui.pressButton('Logs');
   await page.getByRole('switch', { name: 'Follow' }).click();
   await ui.openTab('vms');
   await clock.waitForIdle();
@@ -89,7 +89,7 @@ test.describe('with lines loaded', () => {
   test.beforeEach(async ({ page, ui, nas, screens }) => {
     writeLog(nas, 300);
     await screens.launchOnContainer('gluetun');
-    await ui.press('Logs');
+    await ui.pressButton('Logs');
     await expect(page.getByRole('log')).toContainText('line 300');
   });
 
@@ -101,7 +101,7 @@ test.describe('with lines loaded', () => {
     await expect.poll(() => listRequests(nas, 'Logs')[0]?.status).toBe(200);
     await expect(ui.getButton('Refresh')).toBeEnabled();
     await expect(page.getByRole('log')).toContainText('line 101');
-    await ui.press('Latest');
+    await ui.pressButton('Latest');
     await expect(page.getByRole('log')).toContainText('line 400');
     await expectScrolledToEnd(page);
   });
@@ -109,7 +109,7 @@ test.describe('with lines loaded', () => {
   test('Refresh returns to the end', async ({ page, ui, nas }) => {
     await scrollUp(page);
     writeLog(nas, 400);
-    await ui.press('Refresh');
+    await ui.pressButton('Refresh');
     await expect(page.getByRole('log')).toContainText('line 400');
     await expectScrolledToEnd(page);
   });
@@ -138,7 +138,7 @@ test.describe('with lines loaded', () => {
 
 test('an empty log says so, and that stderr is left out', async ({ ui, screens }) => {
   await screens.launchOnContainer('postgres');
-  await ui.press('Logs');
+  await ui.pressButton('Logs');
   await expect(ui.getText('No output yet')).toBeVisible();
   await expect(ui.getText('leaves out error output (stderr)')).toBeVisible();
   await expect(ui.getButton('Copy all')).toBeDisabled();

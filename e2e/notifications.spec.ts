@@ -5,7 +5,7 @@ import { fillServerForm, openEditForm } from './steps/serverForm';
 import { test as base, expect } from './support/fixtures';
 import { getField } from './support/locators';
 
-const NEVER_ASKED = {
+const UNDETERMINED_PERMISSION = {
   settings: { notificationPromptShown: false },
   system: { notificationPermission: 'undetermined' },
 } as const;
@@ -98,11 +98,11 @@ test.describe('permission', () => {
     nas,
   }) => {
     nas.setScenario('failed-disk');
-    await app.open(NEVER_ASKED);
-    await ui.press('Add server');
+    await app.open(UNDETERMINED_PERMISSION);
+    await ui.pressButton('Add server');
     await fillServerForm(ui, nas.httpUrl);
-    await ui.press('Save');
-    await ui.press('Continue');
+    await ui.pressButton('Save');
+    await ui.pressButton('Continue');
     await app.answerSystemDialog('Allow');
     await app.runBackgroundTask();
     expect(await listNotifications(app)).toMatchObject([{ title: 'disk2 has failed' }]);
@@ -113,12 +113,12 @@ test.describe('permission', () => {
     ui,
     nas,
   }) => {
-    await app.open({ servers: [{ nas }], ...NEVER_ASKED });
-    await ui.press('Continue');
+    await app.open({ servers: [{ nas }], ...UNDETERMINED_PERMISSION });
+    await ui.pressButton('Continue');
     await app.answerSystemDialog('Deny');
     await ui.openTab('alerts');
     await expect(ui.getText('Notifications are off')).toBeVisible();
-    await ui.press('Open settings');
+    await ui.pressButton('Open settings');
     expect(await app.getSettingsOpenCount()).toBe(1);
 
     await app.setSystemState({ notificationPermission: 'granted' });
@@ -127,11 +127,11 @@ test.describe('permission', () => {
   });
 
   test('after Not now, only the banner asks again', async ({ app, ui, nas }) => {
-    await app.open({ servers: [{ nas }], ...NEVER_ASKED });
+    await app.open({ servers: [{ nas }], ...UNDETERMINED_PERMISSION });
     await ui.pressInSheet('Not now');
     await app.relaunch();
     await ui.openTab('alerts');
-    await ui.press('Turn on');
+    await ui.pressButton('Turn on');
     await app.answerSystemDialog('Allow');
     await expect(ui.getText('Notifications are off')).toBeHidden();
   });

@@ -20,12 +20,12 @@ test('a check pauses at its percentage with its errors, and resumes', async ({
   await screens.launchOnTab('storage');
   const timeLeft = ui.getText(/^About 11\sh 5\d\smin$/);
   await expect(timeLeft).toBeVisible();
-  await ui.press('Pause Parity check');
+  await ui.pressButton('Pause Parity check');
   await clock.advanceTime(2000);
   await expect(timeLeft).toBeHidden();
   await ui.openTab('dashboard');
-  await ui.press('Array, Started, 8 disks, Parity check · Paused · 37% · 3 errors');
-  await ui.press('Resume Parity check');
+  await ui.pressButton('Array, Started, 8 disks, Parity check · Paused · 37% · 3 errors');
+  await ui.pressButton('Resume Parity check');
   await clock.advanceTime(2000);
   await expect(timeLeft).toBeVisible();
 });
@@ -54,7 +54,7 @@ for (const buttonLabel of ['Start check', 'Stop array']) {
 
 test('the history lists each run', async ({ ui, screens }) => {
   await screens.launchOnTab('storage');
-  await ui.press('Parity history');
+  await ui.pressButton('Parity history');
   await expect(ui.getText(/^Completed$/)).toHaveCount(3);
   await expect(ui.getText(/^Cancelled$/)).toHaveCount(1);
   await expect(ui.getText('20 h 35 min')).toBeVisible();
@@ -64,7 +64,7 @@ test('the history lists each run', async ({ ui, screens }) => {
 test('a missing history file is no error', async ({ ui, nas, screens }) => {
   nas.setScenario('no-parity-history');
   await screens.launchOnTab('storage');
-  await ui.press('Parity history');
+  await ui.pressButton('Parity history');
   await expect(ui.getText('No checks yet')).toBeVisible();
 });
 
@@ -86,7 +86,7 @@ test('stopping names what it ends, and warns of an encrypted array', async ({
   nas.setScenario('large');
   nas.setScenario('encrypted-array');
   await screens.launchOnTab('storage');
-  await ui.press('Stop array');
+  await ui.pressButton('Stop array');
   await expect(ui.sheet).toContainText(
     /containers will stop: plex, .*VMs will stop: Home Assistant/s,
   );
@@ -101,6 +101,6 @@ test('stopping through the away address warns of it', async ({ app, ui, nas, scr
   await app.open({ servers: [{ nas, draft: { away, allowSelfSigned: true } }] });
   await expect(screens.header).toHaveAccessibleName(/Online via away address/);
   await ui.openTab('storage');
-  await ui.press('Stop array');
+  await ui.pressButton('Stop array');
   await expect(ui.sheet).toContainText('You are connected through the away address');
 });

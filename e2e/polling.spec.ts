@@ -170,7 +170,7 @@ test('gives network counters 5% of the time, and 25% on their screen', async ({
   await advancePastNextSecond();
   expect(countReads()).toBe(3);
 
-  await ui.press('Network');
+  await ui.pressButton('Network');
   await clock.advanceTime(3500);
   expect(countReads()).toBe(3);
   await advancePastNextSecond();
@@ -184,6 +184,6 @@ test('subscribes to container stats only while they are shown', async ({ ui, nas
   await expect.poll(() => nas.openSubscriptionCount).toBe(1);
   await ui.openRow('gluetun');
   await expect(screens.getTile('Memory')).toContainText('MiB');
-  await ui.press('Logs');
+  await ui.pressButton('Logs');
   await expect.poll(() => nas.openSubscriptionCount).toBe(0);
 });

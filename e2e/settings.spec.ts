@@ -14,14 +14,14 @@ test('the theme follows the system until one is chosen, which survives a relaunc
 }) => {
   const headerBar = ui.getButton('Back').locator('..');
   await app.open({ servers: [{ nas }] });
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   await expect(headerBar).toHaveCSS('background-color', LIGHT_PAGE);
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(headerBar).toHaveCSS('background-color', DARK_PAGE);
 
   await page.getByRole('radio', { name: 'Light' }).click();
   await app.relaunch();
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   await expect(headerBar).toHaveCSS('background-color', LIGHT_PAGE);
 });
 
@@ -31,10 +31,10 @@ test('About states open source and no telemetry, and lists the licences', async 
   nas,
 }) => {
   await app.open({ servers: [{ nas }] });
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   await expect(ui.getText('Open source')).toBeVisible();
   await expect(ui.getText('No telemetry')).toBeVisible();
-  await ui.press('Licences');
+  await ui.pressButton('Licences');
   await expect(ui.getText('Poppins')).toBeVisible();
 });
 
@@ -49,7 +49,7 @@ test('the open app checks the other servers after 15 minutes, and Settings shows
   attic.setScenario('failed-disk');
   await page.clock.install();
   await app.open({ servers: [{ nas }, { nas: attic }] });
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   await page.clock.fastForward('13:00');
   await expect(ui.getText('None yet')).toBeVisible();
   expect(attic.traffic).toEqual([]);
@@ -66,7 +66,7 @@ test('the background switch stops and restarts the scheduled task', async ({
   page,
 }) => {
   await app.open({ servers: [{ nas }] });
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   for (const expected of [false, true]) {
     await page.getByRole('switch', { name: 'Background checks' }).click();
     await expect.poll(app.isBackgroundTaskScheduled).toBe(expected);
@@ -79,7 +79,7 @@ test('blocked background work starts on returning from the system settings', asy
   nas,
 }) => {
   await app.open({ servers: [{ nas }], system: { isBackgroundWorkAllowed: false } });
-  await ui.press('Settings');
+  await ui.pressButton('Settings');
   await expect(ui.getText('Background activity is turned off')).toBeVisible();
   await app.setSystemState({ isBackgroundWorkAllowed: true });
   await suspendApp(app, 5000);
@@ -114,8 +114,8 @@ test('a change on a full disk is reported, and is stored once there is space', a
   page,
 }) => {
   await app.open({ servers: [{ nas }] });
-  await ui.press('Settings');
-  await ui.press('Tower');
+  await ui.pressButton('Settings');
+  await ui.pressButton('Tower');
   await app.setSystemState({ isStorageFailing: true });
   await page.getByRole('switch', { name: 'VM changes' }).click();
   await expect(page.getByRole('alert')).toContainText('Free up some storage space');

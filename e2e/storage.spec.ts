@@ -23,7 +23,7 @@ test('a pool-only server shows its pool, counted once', async ({ ui, nas, screen
   nas.setScenario('pool-only');
   findByName(nas.state.disks, 'cache').fsUsedKB = 250_000_000;
   await screens.launchOnTab('dashboard');
-  await ui.press('Storage, 250 GB, of 1 TB');
+  await ui.pressButton('Storage, 250 GB, of 1 TB');
   await expect(ui.getText('750 GB free')).toBeVisible();
   await expect(ui.getText(/^250\sGB of 1\sTB$/)).toHaveCount(1);
   await expect(ui.getText('No parity disk')).toBeVisible();
@@ -36,7 +36,7 @@ test('a disabled and a vanished disk degrade the array', async ({ ui, nas, scree
   nas.setScenario('vanished-disk');
   await screens.refreshServer();
   await expect(ui.getButton('Array, Degraded')).toContainText('Failed or missing: disk2, disk3');
-  await ui.press('Array');
+  await ui.pressButton('Array');
   await expect(await ui.revealRow('disk2')).toHaveAccessibleName(/^disk2, Failed/);
   await expect(await ui.revealRow('disk3')).toHaveAccessibleName(
     /^disk3, Missing, Size: 8\sTB, Temperature: Not reported/,
@@ -62,7 +62,7 @@ test('SMART is read only by its button', async ({ ui, nas, screens }) => {
   await expect(screens.getTile('SMART status')).toContainText('Not reported');
   await screens.refreshServer();
   expect(nas.diskWakingQueries).toEqual([]);
-  await ui.press('Read SMART (wakes sleeping disks)');
+  await ui.pressButton('Read SMART (wakes sleeping disks)');
   await expect(screens.getTile('SMART status')).toContainText('Passed');
   await screens.refreshServer();
   expect(nas.diskWakingQueries).toHaveLength(1);
@@ -71,7 +71,7 @@ test('SMART is read only by its button', async ({ ui, nas, screens }) => {
 test('shares show their free space, with its time when offline', async ({ ui, nas, screens }) => {
   findByName(nas.state.disks, 'cache').fsUsedKB = 250_000_000;
   await screens.launchOnTab('storage');
-  await ui.press('Shares');
+  await ui.pressButton('Shares');
   await expect(ui.getText('750 GB free · Application data')).toBeVisible();
   nas.setScenario('unreachable');
   await screens.refreshServer();
@@ -81,6 +81,6 @@ test('shares show their free space, with its time when offline', async ({ ui, na
 
 test('shares name the right that the key lacks', async ({ ui, screens }) => {
   await screens.launchOnTab('storage', SCOPED_KEY);
-  await ui.press('Shares');
+  await ui.pressButton('Shares');
   await expect(ui.getText('The API key needs the right SHARE: READ_ANY.')).toBeVisible();
 });

@@ -21,15 +21,15 @@ test('the first container is shown beside the list at the start', async ({ page,
 });
 
 test('logs fill the detail pane', async ({ page, ui }) => {
-  await ui.press('gluetun');
-  await ui.press('Logs');
+  await ui.pressButton('gluetun');
+  await ui.pressButton('Logs');
   await expect(page.getByRole('log')).toBeVisible();
   await expect(ui.getButton('gluetun')).toBeVisible();
 });
 
 test('rotation keeps the selection and the search text', async ({ page, ui }) => {
   await page.getByRole('searchbox').fill('arr');
-  await ui.press('radarr');
+  await ui.pressButton('radarr');
   await page.setViewportSize(NARROW);
   await expect(page.getByRole('heading', { name: 'radarr' })).toBeHidden();
   await page.setViewportSize(WIDE);
@@ -43,7 +43,7 @@ test('a detail opened in a narrow window moves into the pane when it widens', as
 }) => {
   await page.setViewportSize(NARROW);
   await expect(page.getByRole('heading', { name: 'duplicati' })).toBeHidden();
-  await ui.press('grafana');
+  await ui.pressButton('grafana');
   await expect(ui.getButton('Back')).toBeVisible();
   await page.setViewportSize(WIDE);
   await expect(page.getByRole('searchbox')).toBeVisible();

@@ -53,7 +53,7 @@ async function readResponse(incoming: http.IncomingMessage, maxBytes: number) {
   } satisfies HttpResponse;
 }
 
-function toFailure(error: unknown, request: HttpRequest, isTimedOut: boolean): HttpFailure {
+function convertError(error: unknown, request: HttpRequest, isTimedOut: boolean): HttpFailure {
   if (error instanceof CertificateError) {
     return { failure: 'certificate', fingerprint: error.fingerprint };
   }
@@ -128,7 +128,7 @@ export function createNodeNetwork(): Network {
         });
         return await readResponse(incoming, request.maxBytes);
       } catch (error) {
-        return toFailure(error, request, controller.signal.aborted);
+        return convertError(error, request, controller.signal.aborted);
       } finally {
         clearTimeout(timer);
         request.signal?.removeEventListener('abort', abortCall);

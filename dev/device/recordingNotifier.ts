@@ -14,7 +14,7 @@ export interface RecordingNotifier extends Notifier {
   setPermission(permission: NotificationPermission): void;
   /** While true, `schedule` rejects. */
   setFailing(isFailing: boolean): void;
-  press(press: NotificationPress): void;
+  emitPress(press: NotificationPress): void;
 }
 
 interface RecordingNotifierOptions {
@@ -57,7 +57,7 @@ export function createRecordingNotifier({
     subscribeToPresses(listener) {
       listeners.add(listener);
       if (pendingPress) {
-        notifier.press(pendingPress);
+        notifier.emitPress(pendingPress);
       }
       return () => listeners.delete(listener);
     },
@@ -67,7 +67,7 @@ export function createRecordingNotifier({
     setFailing(value) {
       isFailing = value;
     },
-    press(press) {
+    emitPress(press) {
       pendingPress = listeners.size === 0 ? press : null;
       listeners.forEach(listener => listener(press));
     },

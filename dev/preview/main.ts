@@ -18,7 +18,7 @@ function printSection(title: string, rows: Record<string, string | null>): void 
   console.log(['', title, ...lines].join('\n'));
 }
 
-async function startWorkbench(): Promise<void> {
+async function startDevEnvironment(): Promise<void> {
   const port = v.parse(portSchema, process.env.PORT || undefined);
   const servers = await Promise.all([
     startNasOnPreferredPorts(
@@ -48,7 +48,7 @@ async function startWorkbench(): Promise<void> {
   });
 }
 
-startWorkbench().catch((error: Error) => {
+startDevEnvironment().catch((error: Error) => {
   console.error(error.message);
   // The stand-in servers would keep the process running.
   process.exit(1);

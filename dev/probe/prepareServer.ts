@@ -1,5 +1,5 @@
 import type { Localizer } from 'src/i18n/localization';
-import { type AddressTestInput, resolveAddress, testAgent } from 'src/monitoring/connectionTest';
+import { type AddressTestInput, resolveAddress, testAgent } from 'src/monitoring/addressTest';
 import { FAILOVER_TIMEOUT_MS } from 'src/monitoring/routing';
 import { addServer, editServer } from 'src/monitoring/servers';
 import type { Services } from 'src/monitoring/services';

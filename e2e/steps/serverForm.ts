@@ -19,7 +19,7 @@ export async function enterFirstServer(
   apiKey?: string,
 ) {
   await app.open();
-  await ui.press('Add server');
+  await ui.pressButton('Add server');
   await fillServerForm(ui, url, apiKey);
 }
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 const MIN_TARGET_SIZE = 44;
 
-/** The texts on the screen in front that are cut off, or extend past a box that contains them. */
+/** The texts on the focused screen that are cut off, or extend past a box that contains them. */
 export function findOverflowingText(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const overflowing: string[] = [];
@@ -52,7 +52,7 @@ export function findWrappedTabs(page: Page): Promise<(string | null)[]> {
     );
 }
 
-/** The labels of the controls that are too small for a thumb. */
+/** The labels of the controls that are smaller than `MIN_TARGET_SIZE`. */
 export function findSmallTargets(page: Page): Promise<(string | null)[]> {
   return page
     .locator('#root :is(button, input, [role="tab"], [role="radio"], [role="switch"]):visible')

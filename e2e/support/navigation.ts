@@ -41,7 +41,7 @@ export function createNavigator(page: Page, t: TFunction) {
     /** Matches only on the focused screen. */
     getText: (text: string | RegExp) =>
       page.getByText(text).and(page.locator(NOT_ARIA_HIDDEN)).filter({ visible: true }),
-    press: (name: string) => getButton(name).first().click(),
+    pressButton: (name: string) => getButton(name).first().click(),
     openTab: (name: TabName) =>
       page.getByRole('tab', { name: matchLabelStart(t(`tabs.${name}`)) }).click(),
     openRow: async (name: string) => (await revealRow(name)).click(),

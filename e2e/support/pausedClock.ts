@@ -53,7 +53,7 @@ export async function installPausedClock(page: Page) {
 
   return {
     waitForIdle,
-    /** Lets time pass again, which a sheet needs for its animation frames. */
+    /** Resumes the page's clock, which a sheet's animation needs. */
     resumeTime: () => page.clock.resume(),
     /** Jumps ahead. Each timer that becomes due fires once. */
     async advanceTime(durationMs: number) {

@@ -32,7 +32,7 @@ function createScreenDriver(page: Page, app: AppDriver, ui: Navigator, nas: Nas)
     async launchOnContainer(name: string) {
       await launchOnTab('containers');
       await searchList(name);
-      await ui.press(name);
+      await ui.pressButton(name);
     },
     getTile: (label: string) => page.getByRole('group', { name: new RegExp(`^${label},`) }),
     /** Pulls, and waits until that check has ended. */
@@ -41,7 +41,7 @@ function createScreenDriver(page: Page, app: AppDriver, ui: Navigator, nas: Nas)
       await expect(page.getByTestId('refresh-indicator')).toHaveCount(0);
     },
     async confirmAction(buttonLabel: string, confirmLabel = buttonLabel) {
-      await ui.press(buttonLabel);
+      await ui.pressButton(buttonLabel);
       await ui.pressInSheet(confirmLabel);
     },
     async expectNoAlerts() {

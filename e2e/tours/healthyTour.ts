@@ -7,7 +7,7 @@ export const healthyTour: Tour = async ({
   ui,
   t,
   startNas,
-  visit,
+  visitScreen,
   closeDetail,
   fillHistory,
 }) => {
@@ -19,66 +19,66 @@ export const healthyTour: Tour = async ({
   await app.open({ servers: [{ nas }, { nas: otherNas }], settings: { quietEnabled: true } });
   await ui.getText(t('ups.online')).waitFor();
   await fillHistory(nas);
-  await visit('dashboard');
-  await ui.press(t('dashboard.network'));
-  await visit('network');
+  await visitScreen('dashboard');
+  await ui.pressButton(t('dashboard.network'));
+  await visitScreen('network');
   await ui.goBack();
   await ui.openSwitcher();
-  await visit('switcher');
+  await visitScreen('switcher');
   await ui.pressInSheet(t('common.close'));
 
   await ui.openTab('storage');
-  await visit('storage');
-  await ui.press(t('storage.stopArray'));
-  await visit('confirm-stop-array');
+  await visitScreen('storage');
+  await ui.pressButton(t('storage.stopArray'));
+  await visitScreen('confirm-stop-array');
   await ui.pressInSheet(t('common.close'));
-  await ui.press(t('parity.start'));
-  await visit('confirm-parity-check');
+  await ui.pressButton(t('parity.start'));
+  await visitScreen('confirm-parity-check');
   await ui.pressInSheet(t('common.close'));
-  await ui.press(t('parity.history'));
+  await ui.pressButton(t('parity.history'));
   await ui.getText(t('parity.duration')).first().waitFor();
-  await visit('parity-history');
+  await visitScreen('parity-history');
   await ui.goBack();
-  await ui.press(t('storage.shares'));
+  await ui.pressButton(t('storage.shares'));
   await ui.getText(t('storage.sharesHint')).waitFor();
-  await visit('shares');
+  await visitScreen('shares');
   await ui.goBack();
   await ui.revealRow('disk1');
-  await visit('disks');
-  await ui.press('disk1');
-  await visit('disk-detail');
+  await visitScreen('disks');
+  await ui.pressButton('disk1');
+  await visitScreen('disk-detail');
   await closeDetail();
 
   await ui.openTab('containers');
   await ui.getText(t('units.MiB')).first().waitFor();
-  await visit('containers');
+  await visitScreen('containers');
   await page.getByRole('searchbox').fill('no such container');
   await ui.getText(t('common.noMatchesHint')).waitFor();
-  await visit('containers-no-match');
+  await visitScreen('containers-no-match');
   await page.getByRole('searchbox').fill('nextcloud');
   await ui.openRow('nextcloud');
   await ui.getButton(t('containers.openWebUi')).waitFor();
-  await visit('container-detail');
-  await ui.press(t('logs.title'));
+  await visitScreen('container-detail');
+  await ui.pressButton(t('logs.title'));
   await page.getByRole('log').waitFor();
-  await visit('logs');
+  await visitScreen('logs');
   await ui.goBack();
   await closeDetail();
 
   await ui.openTab('vms');
   await ui.getText(t('vms.vcpus')).first().waitFor();
-  await visit('vms');
+  await visitScreen('vms');
   await ui.openRow('Ubuntu Server');
-  await visit('vm-detail');
-  await ui.press(t('actionLabels.stop', { name: 'Ubuntu Server' }));
-  await visit('confirm-stop-vm');
+  await visitScreen('vm-detail');
+  await ui.pressButton(t('actionLabels.stop', { name: 'Ubuntu Server' }));
+  await visitScreen('confirm-stop-vm');
   await ui.pressInSheet(t('common.close'));
   await closeDetail();
 
-  await ui.press(t('settings.title'));
-  await visit('settings');
-  await ui.press('Tower');
-  await visit('alert-settings');
+  await ui.pressButton(t('settings.title'));
+  await visitScreen('settings');
+  await ui.pressButton('Tower');
+  await visitScreen('alert-settings');
   await closeDetail();
   for (const [groupKey, rowKey] of [
     ['settings.appearance', 'settings.language'],
@@ -86,10 +86,10 @@ export const healthyTour: Tour = async ({
   ] as const) {
     // A tablet shows one group at a time.
     if (await ui.getButton(t(groupKey)).isVisible()) {
-      await ui.press(t(groupKey));
+      await ui.pressButton(t(groupKey));
     }
-    await ui.press(t(rowKey));
-    await visit(rowKey.replace('.', '-'));
+    await ui.pressButton(t(rowKey));
+    await visitScreen(rowKey.replace('.', '-'));
     if (await ui.sheet.isVisible()) {
       await ui.pressInSheet(t('common.close'));
     }

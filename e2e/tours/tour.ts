@@ -17,14 +17,14 @@ export interface TourContext {
   t: TFunction;
   startNas(options?: NasOptions): Promise<Nas>;
   /** Called once for each screen or state. */
-  visit(name: string): Promise<void>;
+  visitScreen(name: string): Promise<void>;
   /** Lets the app poll `nas` a number of times, so that its charts have points. */
   fillHistory(nas: Nas): Promise<void>;
   /** A tablet shows a detail in a pane, which has nothing to go back from. */
   closeDetail(): Promise<void>;
 }
 
-/** A walk through some screens and states, shared by the screenshots and the layout and access tests. */
+/** A sequence of screens for the screenshots and the layout, accessibility and privacy tests. */
 export type Tour = (context: TourContext) => Promise<void>;
 
 export interface Appearance {
@@ -38,7 +38,7 @@ export async function runTour(
   tour: Tour,
   { page, app, startNas }: Pick<TourContext, 'page' | 'app' | 'startNas'>,
   { language = 'en', theme = 'light', fontScale, sampleCount = 3 }: Appearance,
-  visit: TourContext['visit'],
+  visitScreen: TourContext['visitScreen'],
 ) {
   const t = await loadTranslator(language);
   const ui = createNavigator(page, t);
@@ -72,12 +72,12 @@ export async function runTour(
           .toBeGreaterThan(checkCount);
       }
     },
-    async visit(name) {
+    async visitScreen(name) {
       // Lists and sheets measure themselves over a few frames.
       for (let frame = 0; frame < 8; frame += 1) {
         await page.evaluate(() => new Promise(requestAnimationFrame));
       }
-      await visit(name);
+      await visitScreen(name);
     },
   });
 }

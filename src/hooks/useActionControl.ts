@@ -17,7 +17,7 @@ export function useRunningAction(actionTarget: ActionTarget): ServerAction | nul
   });
 }
 
-/** `run` is bound to the server that is active at render time, whatever happens before it is called. */
+/** `startAction` is bound to the server that is active at render time, not at call time. */
 export function useActionControl(actionTarget: ActionTarget) {
   const services = useServices();
   const resource = PERMISSION_BY_TARGET[actionTarget.target];
@@ -32,7 +32,7 @@ export function useActionControl(actionTarget: ActionTarget) {
   return {
     status,
     isAvailable,
-    run: (action: ServerAction) => runAction(services, serverId, action),
+    startAction: (action: ServerAction) => runAction(services, serverId, action),
     dismissError: () => dismissActionError(services.store, serverId, actionTarget),
   };
 }

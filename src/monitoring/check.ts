@@ -8,7 +8,7 @@ import { buildCachePatch } from './cacheUpdate';
 import { readServer, type RoutedResult } from './routing';
 import { getSampleRates } from './samples';
 import type { Services } from './services';
-import { enqueue, getSession } from './session';
+import { enqueueTask, getSession } from './session';
 
 interface CheckOptions {
   scope?: ReadScope;
@@ -35,7 +35,7 @@ export function checkServer(
   const foregroundSignal = session.foregroundAbort.signal;
   const signal = isForeground && !survivesSuspension ? foregroundSignal : session.closeAbort.signal;
 
-  return enqueue(session, async () => {
+  return enqueueTask(session, async () => {
     const slice = getSlice(store, serverId);
     if (!slice || signal.aborted) {
       return null;

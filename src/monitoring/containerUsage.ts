@@ -8,13 +8,13 @@ import type { Services } from './services';
 import { getSession, type RoutedConnection } from './session';
 
 const BATCH_INTERVAL_MS = SECOND_MS;
-/** The stream falls silent, without an error, when Docker stops or the network changes. */
-const MAX_SILENCE_MS = 10 * SECOND_MS;
+/** The stream stalls, without an error, when Docker stops or the network changes. */
+const STALL_TIMEOUT_MS = 10 * SECOND_MS;
 
 function convertFrames(
   frames: Map<string, UsageFrame>,
   cache: ServerCache,
-  isSilent: boolean,
+  isStalled: boolean,
 ): ContainerUsage[] {
   const threadCount = cache.system?.threads;
   return cache.containers.flatMap<ContainerUsage>(({ id, name, state }) => {
@@ -25,7 +25,7 @@ function convertFrames(
     }
     if (!frame) {
       // Behind a proxy that carries no WebSocket, the first frame never arrives.
-      return isSilent ? { name, cpuPct: null, memB: null } : [];
+      return isStalled ? { name, cpuPct: null, memB: null } : [];
     }
     const { cpuPerThreadPct, memB } = frame;
     const cpuPct = cpuPerThreadPct !== null && threadCount ? cpuPerThreadPct / threadCount : null;
@@ -40,10 +40,10 @@ export function watchContainerUsage(services: Services, serverId: string): () =>
   let subscribedConnection: RoutedConnection | null = null;
   let unsubscribe: (() => void) | undefined;
   let hasNewFrames = false;
-  let isSilent = false;
+  let isStalled = false;
   let lastActivityAtMs = 0;
 
-  function resubscribe() {
+  function reopenSubscription() {
     unsubscribe?.();
     subscribedConnection = getSession(services, serverId).connection;
     lastActivityAtMs = device.clock.getElapsedMs();
@@ -61,22 +61,22 @@ export function watchContainerUsage(services: Services, serverId: string): () =>
     if (hasNewFrames) {
       lastActivityAtMs = nowMs;
       hasNewFrames = false;
-      isSilent = false;
+      isStalled = false;
     }
-    if (nowMs - lastActivityAtMs > MAX_SILENCE_MS) {
-      isSilent = true;
+    if (nowMs - lastActivityAtMs > STALL_TIMEOUT_MS) {
+      isStalled = true;
       framesById.clear();
-      resubscribe();
+      reopenSubscription();
     } else if (subscribedConnection !== getSession(services, serverId).connection) {
-      resubscribe();
+      reopenSubscription();
     }
     const slice = getSlice(store, serverId);
     if (slice) {
-      setContainerUsage(store, serverId, convertFrames(framesById, slice.cache, isSilent));
+      setContainerUsage(store, serverId, convertFrames(framesById, slice.cache, isStalled));
     }
   }
 
-  resubscribe();
+  reopenSubscription();
   const timer = setInterval(applyBatch, BATCH_INTERVAL_MS);
   return function stopWatching() {
     clearInterval(timer);

@@ -6,7 +6,7 @@ import { computeRate, getUnexpiredRateState } from './rates';
 import { FAILOVER_TIMEOUT_MS } from './routing';
 import { getSampleRates, setLatestRates } from './samples';
 import type { Services } from './services';
-import { enqueue, getSession, type Session } from './session';
+import { enqueueTask, getSession, type Session } from './session';
 
 /** The share of time that the server may spend on Belfry's network counter reads. */
 export const DUTY_CYCLES = { dashboard: 0.05, networkScreen: 0.25 };
@@ -44,7 +44,7 @@ export function refreshNetworkRate(services: Services, serverId: string): Promis
   const session = getSession(services, serverId);
   const { signal } = session.foregroundAbort;
 
-  return enqueue(session, async () => {
+  return enqueueTask(session, async () => {
     const server = getSlice(store, serverId)?.server;
     const api = session.connection?.api;
     if (!server || !api?.capabilities.networkCounters) {

@@ -54,7 +54,7 @@ async function readOverNewConnection(
     const endpoint = buildEndpoint(address, proxyHeaders);
     const probeOptions = { ...options, timeoutMs: probeTimeoutMs };
     const api = await connectToUnraid(device, endpoint, apiKey, probeOptions);
-    const reading = await api.read(request, options);
+    const reading = await api.readRecords(request, options);
     const homeTriedAtMs = device.clock.getElapsedMs();
     const connection = { api, route, agentToken, homeTriedAtMs };
     return { route, connection, reading, problem: null };
@@ -70,7 +70,7 @@ async function readOverOpenConnection(
 ): Promise<RoutedResult> {
   const { route, api } = connection;
   try {
-    const reading = await api.read(read.request, { ...read.options, timeoutMs });
+    const reading = await api.readRecords(read.request, { ...read.options, timeoutMs });
     return { route, connection, reading, problem: null };
   } catch (error) {
     // After a change of network, a 401 may be another device's. Only the probe can tell.

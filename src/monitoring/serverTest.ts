@@ -9,7 +9,7 @@ import {
   resolveAddress,
   testAddress,
   testAgent,
-} from './connectionTest';
+} from './addressTest';
 
 /** Every address of one server, with the secrets that go to them. */
 export interface ConnectionPlan extends Omit<AddressTestInput, 'candidates'> {

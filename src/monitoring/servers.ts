@@ -8,7 +8,7 @@ import type { Address, Credentials, Server, ServerDraft } from 'src/types/server
 
 import { readCredentials, removeCredentials, writeCredentials } from './credentials';
 import type { Services } from './services';
-import { closeSession, enqueue, getSession } from './session';
+import { closeSession, enqueueTask, getSession } from './session';
 
 function dropDisallowedPins(draft: ServerDraft): ServerDraft {
   const dropPin = (address: Address | null) => address && { ...address, pin: null };
@@ -55,10 +55,10 @@ function listApiHostnames({ baseUrl, away }: Server): string[] {
   return [baseUrl, away?.baseUrl ?? baseUrl].map(url => new URL(url).hostname);
 }
 
-/** Cancels the server's checks, and holds new ones back so that none finds its secrets half written. */
+/** Cancels the server's checks, and queues new ones so that none reads partly written secrets. */
 function runInNewSession(services: Services, serverId: string, task: () => Promise<void>) {
   closeSession(services, serverId);
-  return enqueue(getSession(services, serverId), task);
+  return enqueueTask(getSession(services, serverId), task);
 }
 
 function resetSlice(slice: ServerSlice, server: Server): ServerSlice {
@@ -142,7 +142,7 @@ export function deleteServer(services: Services, serverId: string): Promise<void
   });
 }
 
-/** The iOS keychain outlives the app, so a fresh install can find an earlier install's keys. */
+/** The iOS keychain persists after an uninstall, so it can hold an earlier install's keys. */
 export async function clearOrphanedSecrets({ device, store }: Services): Promise<void> {
   const state = store.getState();
   if (selectServers(state).length === 0 && state.loadError === null) {

@@ -24,7 +24,7 @@ export interface Session {
   networkRate: RateState;
   diskRate: RateState;
   lastNetworkRead: { endedAtMs: number; durationMs: number; isBaseline: boolean } | null;
-  /** The latest notification that summed up several non-critical alerts. */
+  /** The latest notification that summarized several non-critical alerts. */
   lastSummary: { alerts: [Alert, ...Alert[]]; postedAtMs: number } | null;
   queueTail: Promise<unknown>;
 }
@@ -48,7 +48,10 @@ export function getSession({ sessions }: SessionOwner, serverId: string): Sessio
 }
 
 /** Runs `task` after the session's earlier tasks, so that two checks of a server never overlap. */
-export function enqueue<Result>(session: Session, task: () => Promise<Result>): Promise<Result> {
+export function enqueueTask<Result>(
+  session: Session,
+  task: () => Promise<Result>,
+): Promise<Result> {
   const result = session.queueTail.then(task);
   session.queueTail = result.catch(() => {});
   return result;

@@ -9,7 +9,7 @@ import type { RequestOptions } from './transport/httpClient';
  * - `routine`: what changes, plus the slow tier when it is due.
  * - `ids`: also the current container and VM ids, before an action.
  * - `containers`: also ids, images and links, for the container screens.
- * - `full`: every tier, including parts that were left out after a failure.
+ * - `full`: every tier, including parts that are suspended as `off` or `forbidden`.
  */
 export type ReadScope = 'routine' | 'ids' | 'containers' | 'full';
 
@@ -44,7 +44,7 @@ export interface UsageListener {
 /** A server that has answered the capability probe. Methods reject with `ProblemError`. */
 export interface ServerConnection {
   capabilities: Capabilities;
-  read(request: ReadRequest, options: RequestOptions): Promise<Reading>;
+  readRecords(request: ReadRequest, options: RequestOptions): Promise<Reading>;
   readPart(
     part: OnDemandPart,
     cache: ServerCache,

@@ -9,22 +9,22 @@ import { useValueAfterPaint } from 'src/hooks/useValueAfterPaint';
 
 /**
  * Hosts one screen. It mounts a frame after the tap that opens it, and reads a copy of the store
- * that follows the real one only while the screen is in front.
+ * that follows the real one only while the screen is focused.
  */
 export function Scene({ children }: { children: ReactNode }) {
   const { store } = useServices();
-  const isInFront = useValueAfterPaint(useIsFocused(), false);
+  const isFocused = useValueAfterPaint(useIsFocused(), false);
   const [sceneStore] = useState(() => createStore(store.getState));
   const [isMounted, setIsMounted] = useState(false);
 
   useLayoutEffect(() => {
-    if (!isInFront) {
+    if (!isFocused) {
       return undefined;
     }
     sceneStore.setState(store.getState(), true);
     setIsMounted(true);
     return store.subscribe(state => sceneStore.setState(state, true));
-  }, [store, sceneStore, isInFront]);
+  }, [store, sceneStore, isFocused]);
 
   return (
     <SceneStoreContext value={sceneStore}>

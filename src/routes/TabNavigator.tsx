@@ -23,7 +23,7 @@ function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
 }
 
-/** A server's tab starts afresh for another server. Alerts is about all of them. */
+/** Remounts a tab when the active server changes, except Alerts, which lists every server. */
 function TabScene({ tab, children }: { tab: keyof TabRoutes; children: ReactElement }) {
   const serverId = useActiveServerId();
   return <Scene key={tab === 'Alerts' ? tab : serverId}>{children}</Scene>;

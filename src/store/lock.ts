@@ -37,7 +37,7 @@ export function createLock({ authenticator, clock, lifecycle }: LockDevice, appS
     }
   }
 
-  async function unlock(method: 'biometrics' | 'passcode', prompt: AuthenticationPrompt) {
+  async function unlockApp(method: 'biometrics' | 'passcode', prompt: AuthenticationPrompt) {
     if (store.getState().isPrompting) {
       return;
     }
@@ -60,7 +60,7 @@ export function createLock({ authenticator, clock, lifecycle }: LockDevice, appS
     }
   }
 
-  return { store, handleLifecycle, unlock };
+  return { store, handleLifecycle, unlockApp };
 }
 
 export type Lock = ReturnType<typeof createLock>;

@@ -24,7 +24,7 @@ export function getSlice(store: AppStore, serverId: string): ServerSlice | undef
   return store.getState().slices[serverId];
 }
 
-/** Does nothing for a deleted server, so a late reply cannot revive it. */
+/** Does nothing for a deleted server, so a late reply cannot recreate its slice. */
 export function updateSlice(
   store: AppStore,
   serverId: string,

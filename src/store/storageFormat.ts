@@ -118,7 +118,7 @@ export function removeCorruptServerEntries(storage: KeyValueStorage): string[] {
   return corruptKeys.map(key => key.replace('server.', ''));
 }
 
-/** A corrupt entry costs that entry alone. */
+/** A corrupt entry is replaced by its default, and does not affect the others. */
 export function readState(storage: KeyValueStorage): AppState {
   const state: AppState = {
     settings: DEFAULT_SETTINGS,

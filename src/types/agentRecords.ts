@@ -33,7 +33,7 @@ export type SmartAttribute = v.InferOutput<typeof smartAttributeSchema>;
 
 export const diskSmartSchema = v.object({
   name: v.string(),
-  /** The physical disk that was read. The report is void once the slot holds another. */
+  /** The physical disk that was read. The report is invalid once the slot holds another. */
   diskId: v.string(),
   /** The latest result. Both sources report a failing disk and a sleeping one as `unknown`. */
   status: v.picklist(['passed', 'failing', 'unknown']),

@@ -53,7 +53,7 @@ const alertSchema = v.object({
   targetId: nullableString,
   createdAt: v.number(),
   read: v.boolean(),
-  /** False while a notification is still owed. */
+  /** False while its notification is pending. */
   notified: v.boolean(),
 });
 export type Alert = v.InferOutput<typeof alertSchema>;

@@ -48,7 +48,7 @@ export interface Tile extends Fact {
   unit?: string;
   secondFigure?: { value: string; unit: string };
   caption?: string;
-  /** Keeps the room of two figures and a plot, so that their arrival moves nothing. */
+  /** Reserves the height of two figures and a plot, to prevent a layout shift. */
   isTall?: boolean;
   plot?: Plot;
   bar?: { pct: number; tone: Tone };

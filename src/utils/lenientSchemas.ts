@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-/** Null where the value is absent or invalid, so that one odd field does not cost its record. */
+/** Null where the value is absent or invalid, so that one field does not invalidate its record. */
 export function nullOnError<Schema extends v.GenericSchema>(schema: Schema) {
   return v.fallback(v.nullable(schema), null);
 }
 
-/** An array from which invalid items are dropped, so that one odd record does not cost the list. */
+/** An array from which invalid items are dropped, so that one record does not invalidate it. */
 export function listOfValid<Schema extends v.GenericSchema>(schema: Schema) {
   return v.pipe(
     v.array(nullOnError(schema)),

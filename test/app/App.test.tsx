@@ -11,7 +11,7 @@ import { createTestDevice } from '../support/nativeDevice';
 
 // React Native's own renderer refuses things that the browser preview accepts, such as bare text in a View.
 
-const WAIT = { timeout: 20_000 };
+const WAIT_OPTIONS = { timeout: 20_000 };
 jest.setTimeout(180_000);
 
 let nas;
@@ -29,56 +29,56 @@ async function launchApp({ device = createTestDevice(), settings = {} } = {}) {
   return services;
 }
 
-async function press(role, name) {
-  fireEvent.press((await screen.findAllByRole(role, { name }, WAIT))[0]);
+async function pressControl(role, name) {
+  fireEvent.press((await screen.findAllByRole(role, { name }, WAIT_OPTIONS))[0]);
 }
 
 async function expectText(text) {
-  expect((await screen.findAllByText(text, {}, WAIT))[0]).toBeOnTheScreen();
+  expect((await screen.findAllByText(text, {}, WAIT_OPTIONS))[0]).toBeOnTheScreen();
 }
 
 test('the Dashboard and Network render', async () => {
   await launchApp();
-  await press('button', /^Network/);
+  await pressControl('button', /^Network/);
   await expectText('Recent traffic');
 });
 
 test('Storage and a disk render', async () => {
   await launchApp();
-  await press('tab', 'Storage');
-  await press('button', /^parity, OK/);
+  await pressControl('tab', 'Storage');
+  await pressControl('button', /^parity, OK/);
   await expectText('Passed');
 });
 
 test('Containers, a container and its logs render', async () => {
   await launchApp();
-  await press('tab', 'Containers');
-  await press('button', /^gluetun/);
-  await press('button', 'Logs');
+  await pressControl('tab', 'Containers');
+  await pressControl('button', /^gluetun/);
+  await pressControl('button', 'Logs');
   await expectText(/Health check passed/);
 });
 
 test('VMs and a VM render', async () => {
   await launchApp();
-  await press('tab', 'VMs');
-  await press('button', /^Home Assistant/);
+  await pressControl('tab', 'VMs');
+  await pressControl('button', /^Home Assistant/);
   await expectText('Received since start');
 });
 
 test('an alert renders', async () => {
   nas.setScenario('failed-disk');
   await launchApp();
-  await press('tab', /^Alerts/);
+  await pressControl('tab', /^Alerts/);
   await expectText('disk2 has failed');
 });
 
 test('Settings, alert settings and a tested server form render', async () => {
   await launchApp({ settings: { quietEnabled: true } });
-  await press('button', 'Settings');
-  await press('button', /^Tower, Alert settings/);
-  await press('button', /^Edit server/);
-  await press('button', 'Advanced');
-  await press('button', 'Test connection');
+  await pressControl('button', 'Settings');
+  await pressControl('button', /^Tower, Alert settings/);
+  await pressControl('button', /^Edit server/);
+  await pressControl('button', 'Advanced');
+  await pressControl('button', 'Test connection');
   await expectText('The Management Agent is connected.');
 });
 
@@ -87,6 +87,6 @@ test('Settings asks for a restart on a phone that has not changed direction yet'
   device.locale.isRightToLeft = () => false;
   const services = await launchApp({ device, settings: { language: 'ar' } });
   const { t } = await services.localization.load();
-  await press('button', t('settings.title'));
+  await pressControl('button', t('settings.title'));
   await expectText(t('settings.restartForDirection'));
 });

@@ -23,7 +23,7 @@ describe('the recording notifier', () => {
     const notifier = createRecordingNotifier();
     const press = { serverId: 'tower', alertId: null };
     const [firstListener, secondListener] = [jest.fn(), jest.fn()];
-    notifier.press(press);
+    notifier.emitPress(press);
     notifier.subscribeToPresses(firstListener);
     notifier.subscribeToPresses(secondListener);
     expect(firstListener.mock.calls).toEqual([[press]]);

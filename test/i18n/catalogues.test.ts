@@ -38,14 +38,14 @@ function listUsedKeys() {
   const program = ts.createProgram(files, options);
   const checker = program.getTypeChecker();
   const keys = new Set();
-  function visit(node) {
+  function collectKeys(node) {
     if (ts.isCallExpression(node) && /(^|\.)t$/.test(node.expression.getText())) {
       const type = checker.getTypeAtLocation(node.arguments[0]);
       (type.isUnion() ? type.types : [type]).forEach(member => keys.add(member.value));
     }
-    ts.forEachChild(node, visit);
+    ts.forEachChild(node, collectKeys);
   }
-  files.forEach(file => visit(program.getSourceFile(file)));
+  files.forEach(file => collectKeys(program.getSourceFile(file)));
   return keys;
 }
 

@@ -25,7 +25,7 @@ test.each([
   expect(resolveLanguage('system', phoneTags).language).toBe(expected);
 });
 
-test('a chosen language wins over the phone', () => {
+test('a chosen language overrides the phone language', () => {
   expect(resolveLanguage('ja', ['de-CH'])).toEqual({ language: 'ja', localeTag: 'ja' });
 });
 

@@ -133,7 +133,7 @@ describe('failure', () => {
   });
 
   test.each(['unreachable', 'docker-error'])(
-    'a refetch that meets %s is unconfirmed',
+    'a refetch that fails with %s is unconfirmed',
     async name => {
       const app = await connectTestApp();
       app.device.network.onRequest = () =>

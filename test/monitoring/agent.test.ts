@@ -5,14 +5,14 @@ import { wakeDisksAndReadSmart } from 'src/monitoring/smart';
 import { HOUR_MS } from 'src/utils/time';
 
 import { connectTestApp } from './support/testApp';
-import { runWithTimers, toRemoteUrl } from './support/testNetwork';
+import { runWithTimers, buildRemoteUrl } from './support/testNetwork';
 
 const WITH_AGENT = { withAgent: true, credentials: { agentToken: AGENT_TOKEN } };
 
 async function pollAgent(app, count = 1) {
   app.nas.state.hasSteadyLoad = true;
   for (let index = 0; index < count; index += 1) {
-    await app.poll();
+    await app.pollServer();
     await refreshAgent(app.services, app.serverId, ['disks', 'network', 'containers', 'vms']);
   }
 }
@@ -48,7 +48,7 @@ test.each([
   ['unreachable', nas => nas.setScenario('agent-off')],
   ['bad_token', nas => (nas.state.agentToken = 'another-token')],
   ['other_server', nas => (nas.state.hostname = 'Annex')],
-])('status %s takes away only its own fields', async (status, breakAgent) => {
+])('status %s clears only its own fields', async (status, breakAgent) => {
   const app = await connectTestApp(WITH_AGENT);
   await pollAgent(app, 2);
   breakAgent(app.nas);
@@ -65,7 +65,7 @@ test.each([
 test('away from home, a local http agent gets no token', async () => {
   const app = await connectTestApp({
     ...WITH_AGENT,
-    getDraft: nas => ({ away: { baseUrl: toRemoteUrl(nas.httpsUrl), pin: nas.fingerprint } }),
+    getDraft: nas => ({ away: { baseUrl: buildRemoteUrl(nas.httpsUrl), pin: nas.fingerprint } }),
   });
   app.nas.setScenario('http-unreachable');
   await pollAgent(app);

@@ -43,8 +43,8 @@ const ACTION_RESULTS = {
   vm: { running: ['pause', 'paused'], paused: ['stop', 'shutoff'], shutoff: ['start', 'running'] },
 };
 
-function buildReading(world) {
-  const { diskStatus, tempC, cpuPct, memoryPct, storagePct, container, vm } = world;
+function buildReading(serverState) {
+  const { diskStatus, tempC, cpuPct, memoryPct, storagePct, container, vm } = serverState;
   const pool = { kind: 'pool', name: 'cache', usedB: storagePct, totalB: 100 };
   const listRecords = (name, state) =>
     state ? [{ id: name, name, state, exitCode: 0 }] : undefined;
@@ -102,7 +102,7 @@ function runSteps(steps) {
   const storage = createMemoryStorage();
   let store = createAppStore(storage);
   store.setState({ slices: { [SERVER.id]: createServerSlice(SERVER) } });
-  const world = Object.fromEntries(
+  const serverState = Object.fromEntries(
     Object.entries(VALUES).map(([field, [value]]) => [field, value]),
   );
   const checks = [];
@@ -111,12 +111,12 @@ function runSteps(steps) {
 
   function runCheck(source, actionTarget?) {
     now += (source === 'background' ? 15 : 1) * MINUTE_MS;
-    const result = world.isOnline
-      ? { reading: buildReading(world), problem: null }
+    const result = serverState.isOnline
+      ? { reading: buildReading(serverState), problem: null }
       : { reading: null, problem: { kind: 'timeout' } };
     updateSlice(store, SERVER.id, slice => evaluateAlerts(slice, result, source, now));
     const index = checks.length;
-    checks.push({ ...world, index, source, actionTarget });
+    checks.push({ ...serverState, index, source, actionTarget });
     for (const { createdAt, kind, targetId } of getSlice(store, SERVER.id).alertLog.alerts) {
       if (createdAt === now) {
         raised.push(`${index} ${kind} ${targetId}`);
@@ -126,25 +126,25 @@ function runSteps(steps) {
 
   /** The action is slow, the app is killed, and the network is down before a check sees the result. */
   function runUserAction({ target, source, unchangedCheckCount, failedCheckCount }) {
-    const [verb, goalState] = ACTION_RESULTS[target][world[target]] ?? [];
-    if (!verb || !world.isOnline) {
+    const [verb, goalState] = ACTION_RESULTS[target][serverState[target]] ?? [];
+    if (!verb || !serverState.isOnline) {
       return;
     }
     runCheck('foreground');
     updateAlertState(store, SERVER.id, state =>
-      expectChange(state, { target, name: target, verb }, buildReading(world), now),
+      expectChange(state, { target, name: target, verb }, buildReading(serverState), now),
     );
     store = createAppStore(storage);
     for (let index = 0; index < unchangedCheckCount + failedCheckCount; index += 1) {
-      world.isOnline = index < unchangedCheckCount;
+      serverState.isOnline = index < unchangedCheckCount;
       runCheck('foreground');
     }
-    Object.assign(world, { isOnline: true, [target]: goalState });
+    Object.assign(serverState, { isOnline: true, [target]: goalState });
     runCheck(source, target);
   }
 
   const handlers = {
-    change: ({ field, value }) => (world[field] = value),
+    change: ({ field, value }) => (serverState[field] = value),
     check: ({ source }) => runCheck(source),
     action: runUserAction,
     restart: () => (store = createAppStore(storage)),

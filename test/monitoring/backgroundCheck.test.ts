@@ -70,7 +70,7 @@ test('a hot disk is read again at once, and not after it was reported', async ()
 test('a refused key is tried again', async () => {
   const app = await connectTestApp();
   app.nas.setScenario('revoked-key');
-  await app.poll();
+  await app.pollServer();
   app.nas.setScenario('revoked-key', false);
   await app.checkInBackground();
   expect(app.cache.connection.status).toBe('online');

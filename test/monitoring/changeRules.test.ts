@@ -6,7 +6,7 @@ test('a container that stops or restarts is a warning, and other changes are inf
   const app = await connectTestApp();
   for (const state of ['paused', 'running', 'exited', 'running', 'restarting']) {
     app.getContainer('plex').state = state;
-    await app.poll(2);
+    await app.pollServer(2);
   }
   expect(app.describeAlerts()).toEqual([
     'info paused plex',
@@ -21,7 +21,7 @@ test('a VM that stops or crashes is a warning, and a shutdown is one change', as
   const app = await connectTestApp();
   for (const state of ['PAUSED', 'SHUTDOWN', 'SHUTOFF', 'RUNNING', 'CRASHED']) {
     app.getVm('Home Assistant').state = state;
-    await app.poll();
+    await app.pollServer();
   }
   expect(app.describeAlerts()).toEqual([
     'info paused Home Assistant',
@@ -42,7 +42,7 @@ test.each(['unknown-enums', 'docker-error'])('%s raises nothing', async scenario
   const app = await connectTestApp();
   for (const isEnabled of [true, false]) {
     app.nas.setScenario(scenario, isEnabled);
-    await app.poll(2);
+    await app.pollServer(2);
   }
   expect(app.alerts).toEqual([]);
 });
@@ -51,7 +51,7 @@ describe('a crash loop', () => {
   async function runCrashLoop(app) {
     for (const state of ['restarting', 'running', 'restarting', 'exited', 'restarting']) {
       app.getContainer('radarr').state = state;
-      await app.poll();
+      await app.pollServer();
     }
   }
 
@@ -76,7 +76,7 @@ describe('a crash loop', () => {
     const app = await connectTestApp();
     await runCrashLoop(app);
     app.getContainer('radarr').state = 'running';
-    await app.poll(6, MINUTE_MS);
+    await app.pollServer(6, MINUTE_MS);
     await runCrashLoop(app);
     expect(app.describeAlerts()).toEqual([
       'warning restarting radarr',
@@ -95,25 +95,25 @@ describe('a service that goes off', () => {
     const app = await connectTestApp();
     for (const isEnabled of [true, false, true]) {
       app.nas.setScenario(scenario, isEnabled);
-      await app.poll(2, MINUTE_MS);
+      await app.pollServer(2, MINUTE_MS);
     }
     expect(app.describeAlerts()).toEqual([expected, expected]);
   });
 
-  test('is silent when it was never seen running', async () => {
+  test('raises nothing when it was never seen running', async () => {
     const app = await createTestApp();
     app.nas.setScenario('vms-off');
-    await app.poll(2, MINUTE_MS);
+    await app.pollServer(2, MINUTE_MS);
     expect(app.alerts).toEqual([]);
   });
 
   test('reports a container that did not come back', async () => {
     const app = await connectTestApp();
     app.nas.setScenario('docker-off');
-    await app.poll();
+    await app.pollServer();
     app.getContainer('plex').state = 'exited';
     app.nas.setScenario('docker-off', false);
-    await app.poll(1, MINUTE_MS);
+    await app.pollServer(1, MINUTE_MS);
     expect(app.describeAlerts()).toEqual(['warning docker_off docker', 'warning exited plex']);
   });
 });

@@ -12,7 +12,7 @@ test('failures back off up to 60 s, and a success restores the interval', async 
   const delaysSec = [];
   for (let index = 0; index < 8; index += 1) {
     app.nas.setScenario('unreachable', index < 7);
-    await app.check();
+    await app.runCheck();
     delaysSec.push(getNextCheckDelayMs(5, app.session.consecutiveFailureCount) / 1000);
   }
   expect(delaysSec).toEqual([2, 4, 8, 16, 32, 60, 60, 5]);
@@ -23,7 +23,7 @@ test('an offline server keeps its records and their times', async () => {
   const app = await connectTestApp();
   const { connection, ...records } = app.cache;
   app.nas.setScenario('unreachable');
-  await app.poll();
+  await app.pollServer();
   expect(app.cache).toEqual({
     ...records,
     connection: { ...connection, status: 'offline', problem: { kind: 'unreachable' } },
@@ -34,7 +34,7 @@ test('a list that fails keeps its records and their time', async () => {
   const app = await connectTestApp();
   const { containers, parts } = app.cache;
   app.nas.setScenario('docker-error');
-  await app.poll();
+  await app.pollServer();
   expect(app.cache.containers).toBe(containers);
   expect(app.cache.parts).toMatchObject({
     containers: { state: 'failed', fetchedAt: parts.containers.fetchedAt },
@@ -45,14 +45,14 @@ test('a list that fails keeps its records and their time', async () => {
 test.each(['revoked-key', 'proxy-401', 'proxy-403'])('%s gives auth_failed', async scenario => {
   const app = await connectTestApp();
   app.nas.setScenario(scenario);
-  await app.poll();
+  await app.pollServer();
   expect(app.cache.connection.status).toBe('auth_failed');
 });
 
 test("another device's 401 on an open connection is not a bad key", async () => {
   const app = await connectTestApp();
   app.nas.setScenario('foreign-device');
-  await app.poll();
+  await app.pollServer();
   expect(app.cache.connection).toMatchObject({
     status: 'offline',
     problem: { kind: 'not_unraid' },
@@ -62,10 +62,10 @@ test("another device's 401 on an open connection is not a bad key", async () => 
 test('another device at the address gets no key after the app was in the background', async () => {
   const app = await connectTestApp();
   app.suspend();
-  await app.check({ source: 'background' });
+  await app.runCheck({ source: 'background' });
   app.nas.setScenario('foreign-device');
   app.nas.traffic.length = 0;
-  await app.poll(2);
+  await app.pollServer(2);
   expect(app.nas.traffic.map(({ headers }) => 'x-api-key' in headers)).toEqual([false, false]);
 });
 
@@ -75,7 +75,7 @@ test.each([
 ])('API %s can be replaced under a running app', async (apiVersion, networkCounters) => {
   const app = await connectTestApp({ apiVersion });
   app.nas.setScenario('other-api-version');
-  await app.poll(1, MINUTE_MS);
+  await app.pollServer(1, MINUTE_MS);
   expect(app.cache).toMatchObject({
     connection: { status: 'online' },
     capabilities: { networkCounters },
@@ -86,7 +86,7 @@ test.each([
 test('each tick is one request, and the last 60 samples are kept', async () => {
   const app = await connectTestApp();
   app.nas.traffic.length = 0;
-  await app.poll(60);
+  await app.pollServer(60);
   expect(app.cache.samples.map(({ ts }) => ts)).toEqual(app.nas.traffic.map(({ time }) => time));
   expect(app.cache.samples).toHaveLength(60);
 });
@@ -94,7 +94,7 @@ test('each tick is one request, and the last 60 samples are kept', async () => {
 test('concurrent checks share one connection and raise one alert', async () => {
   const app = await createTestApp();
   app.nas.setScenario('failed-disk');
-  const [first, second] = await Promise.all([app.check(), app.check()]);
+  const [first, second] = await Promise.all([app.runCheck(), app.runCheck()]);
   expect(second.connection).toBe(first.connection);
   expect(app.delivered).toHaveLength(1);
 });

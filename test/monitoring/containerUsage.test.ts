@@ -37,13 +37,13 @@ test('frames are applied in one batch a second, as a share of the host', async (
 test('a container that has stopped loses its usage', async () => {
   const { app } = await startWatching();
   app.getContainer('plex').state = 'exited';
-  await app.check();
+  await app.runCheck();
   jest.advanceTimersByTime(1000);
   expect(app.slice.containerUsage.has('sonarr')).toBe(true);
   expect(app.slice.containerUsage.has('plex')).toBe(false);
 });
 
-test('a silent stream loses its figures and is opened again', async () => {
+test('a stalled stream loses its figures and is opened again', async () => {
   const { app } = await startWatching();
   jest.advanceTimersByTime(12_000);
   expect(app.slice.containerUsage.get('plex')).toEqual({ name: 'plex', cpuPct: null, memB: null });

@@ -19,18 +19,18 @@ test('in quiet hours everything is delivered, and only a critical alert sounds',
   app.device.clock.setWallTime(new Date(2027, 0, 8, 23).getTime());
   app.nas.setScenario('high-cpu');
   app.nas.setScenario('failed-disk');
-  await app.poll(3);
+  await app.pollServer(3);
   expect(listDelivered(app)).toEqual([
     ['disk2 has failed', false],
     ['CPU usage is high', true],
   ]);
 });
 
-test('many changes are each recorded and summed up, apart from a critical alert', async () => {
+test('many changes are each recorded and summarized, apart from a critical alert', async () => {
   const app = await connectTestApp();
   stopContainers(app);
   app.nas.setScenario('failed-disk');
-  await app.poll(2);
+  await app.pollServer(2);
   expect(app.alerts).toHaveLength(8);
   expect(listDelivered(app)).toEqual([
     ['disk2 has failed', false],
@@ -41,10 +41,10 @@ test('many changes are each recorded and summed up, apart from a critical alert'
 test('containers that start one by one after a reboot extend the summary silently', async () => {
   const app = await connectTestApp();
   stopContainers(app);
-  await app.poll();
+  await app.pollServer();
   for (const name of CONTAINER_NAMES) {
     app.getContainer(name).state = 'running';
-    await app.poll();
+    await app.pollServer();
   }
   expect(new Set(app.delivered.map(({ alert }) => alert.id)).size).toBe(1);
   expect(app.delivered.filter(({ silent }) => !silent)).toHaveLength(1);
@@ -54,9 +54,9 @@ test('containers that start one by one after a reboot extend the summary silentl
 test('a warning after a summary sounds by itself', async () => {
   const app = await connectTestApp();
   stopContainers(app);
-  await app.poll();
+  await app.pollServer();
   app.getContainer('pihole').state = 'exited';
-  await app.poll();
+  await app.pollServer();
   expect(listDelivered(app).at(-1)).toEqual(['pihole has stopped', false]);
 });
 
@@ -67,7 +67,7 @@ test.each([
   const app = await connectTestApp();
   setBlocked(app.device.notifier, true);
   app.nas.setScenario('failed-disk');
-  await app.poll();
+  await app.pollServer();
   expect(app.alerts).toMatchObject([{ notified: false }]);
   setBlocked(app.device.notifier, false);
   app.nas.setScenario('unreachable');
@@ -80,9 +80,9 @@ test('a full disk does not stop or repeat a notification', async () => {
   const app = await connectTestApp();
   app.device.storage.setFailing(true);
   app.nas.setScenario('failed-disk');
-  await app.poll(2);
+  await app.pollServer(2);
   app.device.storage.setFailing(false);
-  await app.poll();
+  await app.pollServer();
   await app.checkInBackground();
   expect(app.delivered).toHaveLength(1);
 });
@@ -94,7 +94,7 @@ test('the feed is bounded, and drops read alerts first', async () => {
       for (const container of app.nas.state.containers) {
         container.state = container.state === 'running' ? 'exited' : 'running';
       }
-      await app.poll();
+      await app.pollServer();
     }
   }
   await toggleContainers(MAX_ALERTS_PER_SERVER / app.nas.state.containers.length);
@@ -109,7 +109,7 @@ test('the feed is bounded, and drops read alerts first', async () => {
 test('a kill between any two storage writes neither loses nor repeats an alert', async () => {
   const app = await connectTestApp();
   app.nas.setScenario('hot-disk');
-  await app.poll();
+  await app.pollServer();
   ['vanished-disk', 'crash-loop', 'server-warning'].forEach(name => app.nas.setScenario(name));
 
   const { storage } = app.device;
@@ -119,7 +119,7 @@ test('a kill between any two storage writes neither loses nor repeats an alert',
     snapshots.push({ values: storage.dumpValues(), delivered: [...app.delivered] });
     writeValue(key, value);
   };
-  await app.poll(1, MINUTE_MS);
+  await app.pollServer(1, MINUTE_MS);
   const expectedAlerts = app.describeAlerts().sort();
   expect(expectedAlerts).toHaveLength(4);
   expect(snapshots.length).toBeGreaterThan(8);

@@ -38,7 +38,7 @@ test('a counter reset drops one sample', async () => {
   const app = await connectWithRate();
   app.nas.setScenario('counter-reset');
   for (let index = 0; index < 2; index += 1) {
-    await app.poll();
+    await app.pollServer();
     await readWhenDue(app);
   }
   expect(app.cache.samples).toMatchObject([STEADY_RATE, NO_RATE, STEADY_RATE]);
@@ -46,15 +46,15 @@ test('a counter reset drops one sample', async () => {
 
 test('samples carry the last rate until a read is overdue', async () => {
   const app = await connectWithRate();
-  await app.poll();
-  await app.poll(1, MINUTE_MS);
+  await app.pollServer();
+  await app.pollServer(1, MINUTE_MS);
   expect(app.cache.samples).toMatchObject([STEADY_RATE, STEADY_RATE, NO_RATE]);
 });
 
 test("a change of the phone's clock does not change the rate", async () => {
   const app = await connectWithRate();
   app.device.clock.setWallTime(Date.now() - HOUR_MS);
-  await app.poll();
+  await app.pollServer();
   await readWhenDue(app);
   expect(app.cache.samples.at(-1)).toMatchObject(STEADY_RATE);
 });

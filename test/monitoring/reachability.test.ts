@@ -3,14 +3,16 @@ import { updateAlertRule } from 'src/store/settings';
 import { DAY_MS, MINUTE_MS } from 'src/utils/time';
 
 import { connectTestApp } from './support/testApp';
-import { toRemoteUrl } from './support/testNetwork';
+import { buildRemoteUrl } from './support/testNetwork';
 
-const REMOTE = { getDraft: nas => ({ baseUrl: toRemoteUrl(nas.httpsUrl), pin: nas.fingerprint }) };
+const REMOTE = {
+  getDraft: nas => ({ baseUrl: buildRemoteUrl(nas.httpsUrl), pin: nas.fingerprint }),
+};
 const UNREACHABLE = 'warning unreachable unreachable';
 
 async function pollScenario(app, scenario, count = 1, intervalMs = MINUTE_MS) {
   app.nas.setScenario(scenario);
-  await app.poll(count, intervalMs);
+  await app.pollServer(count, intervalMs);
   app.nas.setScenario(scenario, false);
 }
 
@@ -32,17 +34,17 @@ describe('unreachable', () => {
     expect(app.describeAlerts()).toEqual([UNREACHABLE]);
   });
 
-  test('fires once per outage, however its symptom changes', async () => {
+  test('fires once per outage, even if its problem changes', async () => {
     const app = await connectTestApp(REMOTE);
     for (const scenario of ['unreachable', 'hanging', 'sign-in-page', 'truncated-reply']) {
       await pollScenario(app, scenario, 3);
     }
-    await app.poll();
+    await app.pollServer();
     await pollScenario(app, 'unreachable', 3);
     expect(app.describeAlerts()).toEqual([UNREACHABLE, UNREACHABLE]);
   });
 
-  test('obeys its switch', async () => {
+  test('does not fire while its rule is disabled', async () => {
     const app = await connectTestApp(REMOTE);
     updateAlertRule(app.store, app.serverId, { unreachable: false });
     await pollScenario(app, 'unreachable', 4);
@@ -50,7 +52,7 @@ describe('unreachable', () => {
   });
 
   test.each(['unreachable', 'foreign-device'])(
-    'is silent for %s at a local address',
+    'does not fire for %s at a local address',
     async name => {
       const app = await connectTestApp();
       await pollScenario(app, name, 4);
@@ -58,11 +60,11 @@ describe('unreachable', () => {
     },
   );
 
-  test('is silent for a flapping network', async () => {
+  test('does not fire for a flapping network', async () => {
     const app = await connectTestApp(REMOTE);
     for (let index = 0; index < 4; index += 1) {
       await pollScenario(app, 'unreachable', 2);
-      await app.poll();
+      await app.pollServer();
     }
     expect(app.alerts).toEqual([]);
   });
@@ -78,7 +80,7 @@ describe('unreachable', () => {
   });
 });
 
-describe('whatever else ends the watching', () => {
+describe('other failures that stop monitoring', () => {
   test.each([
     ['revoked-key', 'bad_key', 1],
     ['changed-certificate', 'certificate', 1],
@@ -133,7 +135,7 @@ test('the stages of a slow reboot raise nothing', async () => {
   await pollScenario(app, 'unreachable', 5);
   await pollScenario(app, 'api-off');
   await pollScenario(app, 'api-starting');
-  await app.poll();
+  await app.pollServer();
   expect(app.cache.connection.status).toBe('online');
   expect(app.alerts).toEqual([]);
 });

@@ -4,10 +4,10 @@ import { MINUTE_MS } from 'src/utils/time';
 
 import { CREDENTIALS } from '../support/serverDraft';
 import { connectTestApp, createTestApp, isMutation } from './support/testApp';
-import { toRemoteUrl } from './support/testNetwork';
+import { buildRemoteUrl } from './support/testNetwork';
 
 const WITH_AWAY = {
-  getDraft: nas => ({ away: { baseUrl: toRemoteUrl(nas.httpsUrl), pin: nas.fingerprint } }),
+  getDraft: nas => ({ away: { baseUrl: buildRemoteUrl(nas.httpsUrl), pin: nas.fingerprint } }),
 };
 const AT_HOME = { status: 'online', route: 'home' };
 const AWAY = { status: 'online', route: 'away' };
@@ -15,23 +15,23 @@ const AWAY = { status: 'online', route: 'away' };
 async function connectAway() {
   const app = await createTestApp(WITH_AWAY);
   app.nas.setScenario('http-unreachable');
-  await app.check();
+  await app.runCheck();
   return app;
 }
 
 test('the away address is not contacted while home answers', async () => {
   const app = await connectTestApp(WITH_AWAY);
-  await app.poll(2, MINUTE_MS);
+  await app.pollServer(2, MINUTE_MS);
   expect(new Set(app.nas.traffic.map(entry => entry.channel))).toEqual(new Set(['http']));
 });
 
-test.each(['http-hanging', 'foreign-device'])('%s moves over within 2 s', async scenario => {
+test.each(['http-hanging', 'foreign-device'])('%s fails over within 2 s', async scenario => {
   const app = await connectTestApp(WITH_AWAY);
   app.nas.setScenario(scenario);
   app.device.network.onRequest = ({ url }) =>
     app.nas.setScenario(scenario, url.startsWith('http:'));
   const startedAt = Date.now();
-  await app.check();
+  await app.runCheck();
   expect(app.cache.connection).toMatchObject(AWAY);
   expect(Date.now() - startedAt).toBeLessThan(2000);
 });
@@ -40,7 +40,7 @@ test('home is tried every 30 s, and the away connection is kept meanwhile', asyn
   const app = await connectAway();
   const { connection } = app.session;
   app.device.network.requests.length = 0;
-  await app.poll(8);
+  await app.pollServer(8);
   const schemes = app.device.network.requests.map(({ url }) => new URL(url).protocol);
   expect(schemes.sort()).toEqual(['http:', ...Array(8).fill('https:')]);
   expect(app.session.connection).toBe(connection);
@@ -49,7 +49,7 @@ test('home is tried every 30 s, and the away connection is kept meanwhile', asyn
 test('the app returns home by itself', async () => {
   const app = await connectAway();
   app.nas.setScenario('http-unreachable', false);
-  await app.poll(1, 30_000);
+  await app.pollServer(1, 30_000);
   expect(app.cache.connection).toMatchObject(AT_HOME);
 });
 
@@ -57,11 +57,11 @@ test('the app returns home without going offline when the away address fails', a
   const app = await connectAway();
   app.nas.setScenario('http-unreachable', false);
   app.nas.setScenario('proxy-headers');
-  await app.poll();
+  await app.pollServer();
   expect(app.cache.connection).toMatchObject(AT_HOME);
 });
 
-test('background checks move over and return', async () => {
+test('background checks fail over and back', async () => {
   const app = await connectTestApp(WITH_AWAY);
   app.nas.setScenario('http-hanging');
   await app.checkInBackground();
@@ -76,7 +76,7 @@ test('a slow home address gets the full timeout when the away address fails', as
   app.nas.setScenario('proxy-headers');
   app.device.network.onRequest = ({ timeoutMs }) =>
     app.nas.setScenario('http-hanging', timeoutMs < 3000);
-  await app.poll();
+  await app.pollServer();
   expect(app.cache.connection).toMatchObject(AT_HOME);
 });
 
@@ -84,7 +84,7 @@ test('a changed certificate at the away address is shown, and gets no request', 
   const app = await connectAway();
   app.nas.setScenario('changed-certificate');
   app.nas.traffic.length = 0;
-  await app.poll();
+  await app.pollServer();
   expect(app.cache.connection).toMatchObject({
     route: 'away',
     problem: { cause: 'certificate_changed' },
@@ -111,9 +111,9 @@ test('proxy headers go only to their own https address', async () => {
   ];
   await editServer(app.services, app.serverId, app.draft, { ...CREDENTIALS, proxyHeaders });
   app.nas.setScenario('proxy-headers');
-  await app.poll();
+  await app.pollServer();
   app.nas.setScenario('http-unreachable');
-  await app.poll();
+  await app.pollServer();
   const sentHeaders = app.nas.traffic.map(({ channel, headers }) =>
     [channel, ...Object.keys(headers).filter(name => name.startsWith('cf-'))].join(' '),
   );
@@ -124,9 +124,9 @@ test('proxy headers go only to their own https address', async () => {
   ]);
 });
 
-test('a server with an away address is reported when both are silent', async () => {
+test('a server with an away address is reported when both time out', async () => {
   const app = await connectTestApp(WITH_AWAY);
   app.nas.setScenario('hanging');
-  await app.poll(3, MINUTE_MS);
+  await app.pollServer(3, MINUTE_MS);
   expect(app.describeAlerts()).toEqual(['warning unreachable timeout']);
 });

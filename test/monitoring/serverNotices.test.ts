@@ -14,11 +14,11 @@ test('new warnings and alerts arrive once each, also from the archive', async ()
   const app = await connectTestApp();
   const warning = addNotice(app, 'Unraid Disk 4 SMART health [5]', 'WARNING');
   addNotice(app, 'Unraid Status', 'INFO');
-  await app.poll(2, MINUTE_MS);
+  await app.pollServer(2, MINUTE_MS);
   warning.type = 'ARCHIVE';
   app.nas.setScenario('archived-notices');
   await app.checkInBackground();
-  await app.check({ scope: 'full' });
+  await app.runCheck({ scope: 'full' });
   expect(app.alerts).toMatchObject([
     { kind: 'server_notice', severity: 'warning', event: { title: warning.title } },
     { kind: 'server_notice', severity: 'critical', event: { title: 'Unraid pool status' } },
@@ -30,7 +30,7 @@ test('the unread backlog is listed without a notification', async () => {
   const app = await createTestApp();
   app.nas.setScenario('server-warning');
   app.nas.setScenario('archived-notices');
-  await app.poll(2, MINUTE_MS);
+  await app.pollServer(2, MINUTE_MS);
   expect(app.alerts).toMatchObject([{ severity: 'warning', read: false }]);
   expect(app.delivered).toEqual([]);
 });
@@ -42,10 +42,10 @@ test('an old notice that moves into the listed range is not new', async () => {
   expect(app.alerts).toEqual([]);
 });
 
-test.each([-30, 30])("a server's clock that is off by %d days silences nothing", async days => {
+test.each([-30, 30])("a server's clock that is off by %d days suppresses nothing", async days => {
   const app = await createTestApp();
   app.nas.state.clockOffsetMs = days * DAY_MS;
-  await app.check();
+  await app.runCheck();
   app.nas.setScenario('server-warning');
   await app.checkInBackground();
   expect(app.delivered).toHaveLength(1);
@@ -55,9 +55,9 @@ describe('one event notifies once', () => {
   test("when Belfry's alert comes first", async () => {
     const app = await connectTestApp();
     app.nas.setScenario('failed-disk');
-    await app.poll();
+    await app.pollServer();
     addNotice(app, 'Unraid Disk 2 error', 'ALERT');
-    await app.poll(1, MINUTE_MS);
+    await app.pollServer(1, MINUTE_MS);
     expect(app.alerts).toMatchObject([{ kind: 'disk_failure' }, { kind: 'server_notice' }]);
     expect(app.delivered).toHaveLength(1);
   });
@@ -84,19 +84,19 @@ describe('one event notifies once', () => {
   });
 });
 
-test("the server's warning of a warm disk does not silence the critical alert", async () => {
+test("the server's temperature warning does not suppress the critical alert", async () => {
   const app = await connectTestApp();
   addNotice(app, 'Unraid Disk 1 temperature', 'WARNING');
-  await app.poll(1, MINUTE_MS);
+  await app.pollServer(1, MINUTE_MS);
   app.nas.setScenario('hot-disk');
-  await app.poll(2);
+  await app.pollServer(2);
   expect(app.delivered).toHaveLength(2);
 });
 
 test('the start of a parity check notifies unless the user started it here', async () => {
   const app = await connectTestApp();
   await app.runActionAndClose({ target: 'parity', verb: 'start' });
-  await app.poll(1, DAY_MS);
+  await app.pollServer(1, DAY_MS);
   expect(app.delivered).toEqual([]);
   addNotice(app, 'Unraid Parity-Check', 'WARNING', { headline: 'Parity-Check started' });
   await app.checkInBackground();

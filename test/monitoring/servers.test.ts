@@ -17,7 +17,7 @@ import { EMPTY_CACHE } from 'src/types/cache';
 import { CREDENTIALS } from '../support/serverDraft';
 import { startTestNas, waitUntil } from '../support/standIn';
 import { connectTestApp, createTestApp } from './support/testApp';
-import { toRemoteUrl } from './support/testNetwork';
+import { buildRemoteUrl } from './support/testNetwork';
 
 const NEW_CREDENTIALS = { ...CREDENTIALS, apiKey: BELFRY_KEY };
 const PROXY_HEADER = { baseUrl: 'https://proxy.test', name: 'X-Secret', value: 'proxy-secret' };
@@ -70,7 +70,7 @@ describe('editing', () => {
   test("a new key is used at once, without the old key's rights", async () => {
     const app = await connectTestApp({ credentials: { apiKey: VIEWER_KEY } });
     await applyEdit(app, {}, { ...CREDENTIALS, apiKey: SCOPED_KEY });
-    await app.poll();
+    await app.pollServer();
     expect(app.nas.traffic.at(-1).headers['x-api-key']).toBe(SCOPED_KEY);
     expect(app.cache.permissions).toEqual(EMPTY_CACHE.permissions);
   });
@@ -78,16 +78,16 @@ describe('editing', () => {
   test("a new host gets neither the old host's key nor its cache", async () => {
     const app = await connectTestApp({ size: 'large' });
     const otherNas = await startTestNas();
-    await applyEdit(app, { baseUrl: toRemoteUrl(otherNas.httpUrl) }, NEW_CREDENTIALS);
+    await applyEdit(app, { baseUrl: buildRemoteUrl(otherNas.httpUrl) }, NEW_CREDENTIALS);
     expect(app.cache).toEqual(EMPTY_CACHE);
-    await app.poll();
+    await app.pollServer();
     expect(JSON.stringify(otherNas.traffic)).not.toContain(ADMIN_KEY);
     expect(app.alerts).toEqual([]);
   });
 
   test('a new host name is refused without credentials', async () => {
     const app = await createTestApp();
-    const baseUrl = toRemoteUrl(app.nas.httpUrl);
+    const baseUrl = buildRemoteUrl(app.nas.httpUrl);
     await expect(applyEdit(app, { baseUrl })).rejects.toThrow('credentials');
     await expect(applyEdit(app, { away: { baseUrl, pin: null } })).rejects.toThrow('credentials');
     expect(app.slice.server).toMatchObject(app.draft);
@@ -103,7 +103,7 @@ describe('editing', () => {
       await setImmediate();
       await writeSecret(name, value);
     };
-    await applyEdit(app, { baseUrl: toRemoteUrl(app.nas.httpUrl) }, NEW_CREDENTIALS);
+    await applyEdit(app, { baseUrl: buildRemoteUrl(app.nas.httpUrl) }, NEW_CREDENTIALS);
     expect(await result).toMatchObject({ problem: null });
     expect(app.alerts).toEqual([]);
   });
@@ -111,7 +111,7 @@ describe('editing', () => {
   test('turning self-signed certificates off drops the pin', async () => {
     const app = await connectTestApp(WITH_EVERY_SECRET);
     await applyEdit(app, { allowSelfSigned: false });
-    await app.poll();
+    await app.pollServer();
     expect(app.slice.server.pin).toBeNull();
     expect(app.cache.connection.problem.kind).toBe('certificate');
   });
@@ -126,7 +126,7 @@ test.each([
   await expect(change(app)).rejects.toThrow();
   app.device.secrets.setFailing(false);
   expect(app.slice.server).toMatchObject(app.draft);
-  expect(await app.check()).toMatchObject({ problem: null });
+  expect(await app.runCheck()).toMatchObject({ problem: null });
 });
 
 describe.each(['foreground', 'background'])('a %s check in flight', source => {
@@ -151,7 +151,7 @@ describe.each(['foreground', 'background'])('a %s check in flight', source => {
 test('deleting removes the secrets, pin, cache and alerts', async () => {
   const app = await connectTestApp(WITH_EVERY_SECRET);
   app.nas.setScenario('failed-disk');
-  await app.poll();
+  await app.pollServer();
   await applyDeletion(app);
   expect(await readCredentials(app.device.secrets, app.serverId)).toEqual({
     apiKey: null,

@@ -13,14 +13,14 @@ describe('disk failure', () => {
   test('a first read reports a failed disk, and no stopped container or VM', async () => {
     const app = await createTestApp();
     app.nas.setScenario('failed-disk');
-    await app.poll(3);
+    await app.pollServer(3);
     expect(app.describeAlerts()).toEqual(['critical disk_failed disk2']);
   });
 
   test('a disk that drops out of the list is reported once, by name', async () => {
     const app = await connectTestApp();
     app.nas.setScenario('vanished-disk');
-    await app.poll(2);
+    await app.pollServer(2);
     await app.checkInBackground();
     expect(app.describeAlerts()).toEqual(['critical disk_missing disk3']);
   });
@@ -28,17 +28,17 @@ describe('disk failure', () => {
   test('a disk that vanished before the first read is reported from the counters', async () => {
     const app = await createTestApp();
     app.nas.setScenario('vanished-disk');
-    await app.poll(2);
+    await app.pollServer(2);
     expect(app.describeAlerts()).toEqual(['critical unidentified_disk_missing']);
   });
 
   test('"Clear all", an outage and a restart do not repeat an alert', async () => {
     const app = await connectTestApp();
     app.nas.setScenario('failed-disk');
-    await app.poll();
+    await app.pollServer();
     clearAllAlerts(app.store);
     app.nas.setScenario('unreachable');
-    await app.poll();
+    await app.pollServer();
     app.nas.setScenario('unreachable', false);
     await app.checkInBackground();
     expect(app.alerts).toEqual([]);
@@ -48,11 +48,11 @@ describe('disk failure', () => {
   test('a forgotten disk alerts again when it returns and vanishes', async () => {
     const app = await connectTestApp();
     app.getDisk('cache2').isPresent = false;
-    await app.poll();
+    await app.pollServer();
     forgetDisk(app.store, app.serverId, 'cache2');
     for (const isPresent of [false, true, false]) {
       app.getDisk('cache2').isPresent = isPresent;
-      await app.poll();
+      await app.pollServer();
     }
     expect(app.describeAlerts()).toEqual(Array(2).fill('critical disk_missing cache2'));
   });
@@ -71,7 +71,7 @@ describe('temperature', () => {
     const app = await createTestApp();
     for (const [index, tempC] of temperatures.entries()) {
       app.getDisk(diskName).tempC = tempC;
-      await app.poll();
+      await app.pollServer();
       expect(app.describeAlerts()).toEqual(
         Array(expectedCounts[index]).fill(`critical disk_hot ${diskName}`),
       );
@@ -82,7 +82,7 @@ describe('temperature', () => {
     const app = await createTestApp();
     updateAlertRule(app.store, app.serverId, { hddTempMaxC: 44 });
     app.getDisk('disk1').tempC = 45;
-    await app.poll(2);
+    await app.pollServer(2);
     expect(app.alerts).toMatchObject([{ kind: 'high_temp', event: { value: 45, limit: 44 } }]);
   });
 });
@@ -105,9 +105,9 @@ describe('resources', () => {
     const app = await createTestApp();
     fillDisk(app.getDisk('cache'), 91);
     fillDisk(app.getDisk('disk1'), 99);
-    await app.poll();
+    await app.pollServer();
     app.nas.state.disks.filter(disk => disk.type === 'DATA').forEach(disk => fillDisk(disk, 91));
-    await app.poll(1, MINUTE_MS);
+    await app.pollServer(1, MINUTE_MS);
     expect(app.describeAlerts()).toEqual(['warning pool_full cache', 'warning array_full array']);
   });
 
@@ -116,7 +116,7 @@ describe('resources', () => {
     fillDisk(app.getDisk('cache'), 91);
     for (const isStopped of [false, true, false]) {
       app.nas.setScenario('array-stopped', isStopped);
-      await app.poll(1, MINUTE_MS);
+      await app.pollServer(1, MINUTE_MS);
     }
     expect(app.alerts.filter(alert => alert.kind === 'resource')).toHaveLength(1);
   });
@@ -129,10 +129,10 @@ test.each([
   ['containerChange', 'crash-loop'],
   ['vmChange', 'paused-vm'],
   ['serverNotices', 'server-warning'],
-])('%s switched off silences %s', async (switchName, scenario) => {
+])('%s switched off suppresses %s', async (switchName, scenario) => {
   const app = await connectTestApp();
   updateAlertRule(app.store, app.serverId, { [switchName]: false });
   app.nas.setScenario(scenario);
-  await app.poll(3, MINUTE_MS);
+  await app.pollServer(3, MINUTE_MS);
   expect(app.alerts).toEqual([]);
 });

@@ -6,7 +6,7 @@ import { connectTestApp } from './support/testApp';
 
 const createAction = (verb, name = 'plex') => ({ target: 'container', name, verb });
 
-/** Kills the app as the mutation leaves. The stand-in refuses it, so each test plays its effect. */
+/** Kills the app as the mutation leaves. The stand-in refuses it, so each test sets its effect. */
 async function killWhileSending(app, action) {
   let storedValues;
   app.onMutation(() => (storedValues = app.device.storage.dumpValues()));
@@ -18,7 +18,7 @@ async function killWhileSending(app, action) {
 
 async function pollState(app, state, count = 1, intervalMs?) {
   app.getContainer('plex').state = state;
-  await app.poll(count, intervalMs);
+  await app.pollServer(count, intervalMs);
 }
 
 describe('with the app killed meanwhile', () => {
@@ -66,7 +66,7 @@ describe('with the app killed meanwhile', () => {
     const app = await connectTestApp();
     await killWhileSending(app, createAction('update'));
     const removed = app.nas.state.containers.shift();
-    await app.poll();
+    await app.pollServer();
     app.nas.state.containers.unshift({ ...removed, id: 'a'.repeat(64) });
     await pollState(app, 'created', 2, MINUTE_MS);
     expect(app.describeAlerts()).toEqual(['warning created plex']);
@@ -102,7 +102,7 @@ test('an accepted action that takes effect after its confirmation timeout raises
   app.getVm('Home Assistant').state = 'IDLE';
   const error = await app.runAction({ target: 'vm', name: 'Home Assistant', verb: 'stop' });
   app.getVm('Home Assistant').state = 'SHUTOFF';
-  await app.poll();
+  await app.pollServer();
   expect(error).toEqual({ kind: 'no_effect' });
   expect(app.alerts).toEqual([]);
 });
@@ -113,10 +113,10 @@ describe('the array', () => {
   async function startArrayWithoutContainers() {
     const app = await connectTestApp();
     stopArray(app.nas.state);
-    await app.poll();
+    await app.pollServer();
     await killWhileSending(app, START);
     app.nas.state.arrayState = 'STARTED';
-    await app.poll();
+    await app.pollServer();
     return app;
   }
 
@@ -125,7 +125,7 @@ describe('the array', () => {
     await killWhileSending(app, STOP);
     await pollState(app, 'exited');
     app.nas.setScenario('docker-off');
-    await app.poll();
+    await app.pollServer();
     stopArray(app.nas.state);
     await app.checkInBackground();
     expect(app.alerts).toEqual([]);
@@ -154,10 +154,10 @@ describe('the array', () => {
   test("the user's stop and start do not hide a later stop", async () => {
     const app = await connectTestApp();
     expect([await app.runAction(STOP), await app.runAction(START)]).toEqual([null, null]);
-    await app.poll(1, MINUTE_MS);
+    await app.pollServer(1, MINUTE_MS);
     expect(app.alerts).toEqual([]);
     stopArray(app.nas.state);
-    await app.poll();
+    await app.pollServer();
     expect(app.describeAlerts()).toEqual(['warning array_stopped array']);
   });
 });

@@ -117,7 +117,7 @@ describe('subscriptions', () => {
     },
   );
 
-  test('a silent subscription is counted until the client completes it', async () => {
+  test('an idle subscription is counted until the client completes it', async () => {
     const nas = await startTestNas({ scenarios: ['docker-off'] });
     const results = openSubscription(nas.httpUrl, STATS);
     await waitUntil(() => nas.openSubscriptionCount === 1);

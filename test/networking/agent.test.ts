@@ -110,7 +110,7 @@ test('a SMART status other than PASSED is failing', async () => {
   expect((await readDisk('disk1')).smart.status).toBe('failing');
 });
 
-test('an invalid SMART attribute costs that attribute alone', async () => {
+test('an invalid SMART attribute is dropped, and the others are kept', async () => {
   device.network.setResponseEditor(response => ({
     ...response,
     body: response.body.replaceAll('"Raw_Read_Error_Rate"', 'null'),

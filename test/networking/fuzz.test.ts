@@ -99,7 +99,7 @@ test('a reply with any values replaced gives a problem, or records that can be s
     const endpoint = { ...server, headers: {} };
     const connection = await connectToUnraid({ ...device, network }, endpoint, 'key', {});
     const { system, permissions, array, disks, containers, vms } = await connection
-      .read({ scope: 'full', cache, linkHost: null }, {})
+      .readRecords({ scope: 'full', cache, linkHost: null }, {})
       .catch(getProblem);
     const merged = mergeCache(cache, { system, permissions, array, disks, containers, vms });
     expect(v.parse(serverCacheSchema, JSON.parse(JSON.stringify(merged)))).toEqual(merged);

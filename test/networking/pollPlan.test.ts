@@ -178,6 +178,6 @@ describe('notices', () => {
     nas.setScenario(scenario);
     const connection = await openConnection();
     const request = { scope: 'routine', cache: getCache(), linkHost: null };
-    expect((await connection.read(request, {})).notices).toMatchObject([expected]);
+    expect((await connection.readRecords(request, {})).notices).toMatchObject([expected]);
   });
 });

@@ -56,13 +56,13 @@ test('unknown enum values are unknown states and raise no alert', async () => {
   expect(watched.getAlerts()).toEqual([]);
 });
 
-test('an invalid field costs that field alone', async () => {
+test('an invalid field is null, and its record is kept', async () => {
   watched.editReplies(data => Object.assign(data.array.disks[0], { temp: 'hot' }));
   const { disks } = await watched.runCheck();
   expect(findByName(disks, 'disk1')).toEqual({ ...findByName(before.disks, 'disk1'), tempC: null });
 });
 
-test('an invalid container or VM costs that record alone', async () => {
+test('an invalid container or VM is dropped, and the others are kept', async () => {
   watched.editReplies(data => {
     data.docker.containers[0].names = null;
     data.vms.domains[0] = 7;

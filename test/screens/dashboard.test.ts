@@ -8,7 +8,7 @@ import { HOUR_MS, MINUTE_MS } from 'src/utils/time';
 
 import { ARRAY, createSlice, loadEnglish, SAMPLE } from './support/serverRecords';
 
-test('a sparkline has a gap where nobody was watching', () => {
+test('a sparkline has a gap where polling was paused', () => {
   const samples = [0, 5000, HOUR_MS].map(ts => ({ ...SAMPLE, ts }));
   const { series } = buildPercentPlot({ samples, refreshSec: 5 }, sample => sample.cpuPct);
   expect(series.map(point => point.value)).toEqual([20, 20, null, 20]);

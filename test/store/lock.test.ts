@@ -24,7 +24,7 @@ function launchApp(biometricLock = true) {
     ...device,
     getState: lock.store.getState,
     isEnabled: () => store.getState().settings.biometricLock,
-    unlock: () => lock.unlock('biometrics', PROMPT),
+    unlockApp: () => lock.unlockApp('biometrics', PROMPT),
     changeSetting: isEnabled => changeLockSetting(device, store, isEnabled, PROMPT),
     suspend(durationMs) {
       device.lifecycle.setState('background');
@@ -39,14 +39,14 @@ test.each([
   [60_001, 'locked'],
 ])('after %i ms in the background the phase is %s', async (durationMs, expected) => {
   const app = launchApp();
-  await app.unlock();
+  await app.unlockApp();
   app.suspend(durationMs);
   expect(app.getState().phase).toBe(expected);
 });
 
 test('short background periods do not add up', async () => {
   const app = launchApp();
-  await app.unlock();
+  await app.unlockApp();
   app.suspend(40_000);
   app.suspend(40_000);
   expect(app.getState().phase).toBe('unlocked');
@@ -54,7 +54,7 @@ test('short background periods do not add up', async () => {
 
 test('becoming inactive in the background does not restart the timeout', async () => {
   const app = launchApp();
-  await app.unlock();
+  await app.unlockApp();
   app.lifecycle.setState('background');
   app.clock.advance(40_000);
   app.lifecycle.setState('inactive');
@@ -76,21 +76,21 @@ test('with the setting off, the app never locks', () => {
 
 test('concurrent unlock calls show one prompt', async () => {
   const app = launchApp();
-  await Promise.all([app.unlock(), app.unlock()]);
+  await Promise.all([app.unlockApp(), app.unlockApp()]);
   expect(app.authenticator.prompts).toHaveLength(1);
 });
 
 test('an authenticator that rejects counts as a failure', async () => {
   const app = launchApp();
   jest.spyOn(app.authenticator, 'authenticate').mockRejectedValue(new Error('no activity'));
-  await app.unlock();
+  await app.unlockApp();
   expect(app.getState()).toEqual({ phase: 'locked', hasFailed: true, isPrompting: false });
 });
 
 test('a prompt that succeeds in the background starts the timeout', async () => {
   const app = launchApp();
   app.lifecycle.setState('background');
-  await app.unlock();
+  await app.unlockApp();
   app.suspend(61_000);
   expect(app.getState().phase).toBe('locked');
 });

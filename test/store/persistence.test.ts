@@ -164,7 +164,7 @@ describe('with a server', () => {
 
     beforeEach(() => runCheck());
 
-    test('in any cache entry costs no server, setting, rule or other section', () => {
+    test('in any cache entry affects no server, setting, rule or other section', () => {
       const intact = loadSlice(storage.dumpValues());
       for (const section of Object.keys(intact.cache)) {
         const { store } = launchApp(corruptEntry(`server.${server.id}.cache.${section}`));

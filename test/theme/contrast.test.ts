@@ -38,7 +38,7 @@ function listLowContrastPairs(colors, backgrounds, minimum) {
     .filter(pair => pair.ratio < minimum);
 }
 
-test('white on the light accent is found to be too faint', () => {
+test('white on the light accent is below the minimum contrast', () => {
   const [pair] = listLowContrastPairs(['#FFFFFF'], [[THEMES.light.accent]], TEXT_CONTRAST);
   expect(pair.ratio).toBeCloseTo(2.54, 2);
 });
@@ -77,7 +77,7 @@ describe.each(Object.values(THEMES))('$mode theme', theme => {
     },
   );
 
-  test('outlines stand out from every surface', () => {
+  test('outlines have enough contrast on every surface', () => {
     expect(listLowContrastPairs([theme.outline], surfaces, OUTLINE_CONTRAST)).toEqual([]);
   });
 });

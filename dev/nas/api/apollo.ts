@@ -7,15 +7,15 @@ import {
 } from '@apollo/server/plugin/disabled';
 import type { SchemaVersion } from 'dev/nas/runtime';
 import type { RequestContext } from './access';
-import { breakData } from './brokenData';
+import { corruptData } from './corruptData';
 import { resolveField } from './resolvers';
 import { SCHEMAS } from './schema';
 
-const brokenDataPlugin: ApolloServerPlugin<RequestContext> = {
+const corruptDataPlugin: ApolloServerPlugin<RequestContext> = {
   requestDidStart: async () => ({
     willSendResponse: async ({ contextValue, response: { body } }) => {
       if (body.kind === 'single' && body.singleResult.data) {
-        breakData(contextValue.runtime, body.singleResult.data);
+        corruptData(contextValue.runtime, body.singleResult.data);
       }
     },
   }),
@@ -29,7 +29,7 @@ async function startApolloServer(version: SchemaVersion): Promise<ApolloServer<R
     includeStacktraceInErrorResponses: false,
     stopOnTerminationSignals: false,
     plugins: [
-      brokenDataPlugin,
+      corruptDataPlugin,
       ApolloServerPluginCacheControlDisabled(),
       ApolloServerPluginLandingPageDisabled(),
       ApolloServerPluginSchemaReportingDisabled(),

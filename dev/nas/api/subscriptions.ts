@@ -41,7 +41,7 @@ function createSource(runtime: Runtime, fieldName: string): Source {
       // Null in a non-null field: the real subscription delivers only errors.
       return { intervalMs: 10_000, readEvents: () => [null] };
     default:
-      // `parityHistorySubscription` and `upsUpdates` stay silent.
+      // `parityHistorySubscription` and `upsUpdates` emit no events.
       return { intervalMs: 10_000, readEvents: () => [] };
   }
 }
@@ -62,7 +62,7 @@ function openEventStream(runtime: Runtime, fieldName: string): AsyncIterable<unk
   runtime.subscriptionTimers.add(timer);
   emitRound();
 
-  // An async generator cannot be ended while it waits, so a silent stream would never close.
+  // An async generator cannot be ended while it waits, so an idle stream would never close.
   const iterator: AsyncIterator<unknown> = {
     next: async () => {
       const result = await events.next();

@@ -104,7 +104,7 @@ function executeOperation(runtime: Runtime): RequestHandler {
     advanceState(runtime.state);
     const isUpdate = /\bupdateContainer\s*\(/.test(getTrafficEntry(response).query);
     if (isUpdate && runtime.flags.has('slow-update')) {
-      // nginx gives up on the API, which goes on with the mutation.
+      // nginx times out while the API continues the mutation.
       void server.executeOperation(request.body, { contextValue });
       await waitMs(runtime, runtime.state.gatewayTimeoutMs);
       sendReply(response, createErrorPage(504));

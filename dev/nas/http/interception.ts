@@ -46,7 +46,7 @@ function hasProxyHeaders({ headers }: IncomingMessage): boolean {
   );
 }
 
-/** Plays another device at the address, or a reverse proxy in front of the server. */
+/** Simulates another device at the address, or a reverse proxy in front of the server. */
 function getProxyReply(
   { flags }: Runtime,
   endpoint: Endpoint,
@@ -75,7 +75,7 @@ function getProxyReply(
   return null;
 }
 
-/** Plays the server's "Use SSL/TLS" setting. */
+/** Simulates the server's "Use SSL/TLS" setting. */
 function getSslReply(
   { flags }: Runtime,
   endpoint: Endpoint,
@@ -93,7 +93,7 @@ function getSslReply(
   return null;
 }
 
-/** Plays the server's nginx. */
+/** Simulates the server's nginx. */
 function getWebServerReply({ flags }: Runtime, request: IncomingMessage): StaticReply | null {
   if (request.url?.split('?')[0] !== '/graphql') {
     return requireSignIn(request, SIGN_IN_PATH);
@@ -116,7 +116,7 @@ export function isHanging({ flags }: Runtime, { scheme }: Endpoint): boolean {
   return flags.has('hanging') || (scheme === 'http' && flags.has('http-hanging'));
 }
 
-/** Returns the reply of whatever stands before the API, or null if the request reaches the API. */
+/** Returns the reply of a proxy or the web server, or null if the request reaches the API. */
 export function interceptRequest(
   runtime: Runtime,
   endpoint: Endpoint,

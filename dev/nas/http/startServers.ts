@@ -38,7 +38,7 @@ export async function startServers(runtime: Runtime, options: ServerOptions) {
   let certificate = originalCertificate;
   let runningVersion = getRunningVersion(runtime);
 
-  async function close(): Promise<void> {
+  async function closeListeners(): Promise<void> {
     await Promise.all(listeners.map(listener => listener.close()));
   }
 
@@ -53,7 +53,7 @@ export async function startServers(runtime: Runtime, options: ServerOptions) {
       listeners.push(listener);
       return listener;
     } catch (error) {
-      await close();
+      await closeListeners();
       throw error;
     }
   }
@@ -102,6 +102,6 @@ export async function startServers(runtime: Runtime, options: ServerOptions) {
     urls: { httpUrl: http.url, httpsUrl: https.url, agentUrl: agent?.url ?? null },
     getFingerprint: () => certificate.fingerprint,
     updateConnections,
-    close,
+    close: closeListeners,
   };
 }

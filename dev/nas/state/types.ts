@@ -71,7 +71,7 @@ export type NasVm = {
   vcpuCount: number;
   memoryB: number;
   cpuPct: number;
-  /** Null plays the agent releases that report no disk. */
+  /** Null simulates the agent releases that report no disk. */
   disk: { path: string; sizeB: number } | null;
   received: ByteCounter;
   sent: ByteCounter;

@@ -18,7 +18,7 @@ export function createControls(device: BrowserDevice, system: SystemStore) {
     setWallTime,
     isCoverEnabled: () => device.authenticator.isCoverEnabled,
     getDeliveredNotifications: () => [...notifier.delivered],
-    pressNotification: notifier.press,
+    pressNotification: notifier.emitPress,
     getOpenedLinks: () => [...links.openedUrls],
     getSettingsOpenCount: () => links.settingsOpenCount + notifier.settingsOpenCount,
     isBackgroundTaskScheduled: device.scheduler.isStarted,

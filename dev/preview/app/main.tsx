@@ -36,7 +36,7 @@ async function launchApp(): Promise<void> {
   const { launchPress } = system.getState();
   if (launchPress) {
     system.setState({ launchPress: null });
-    device.notifier.press(launchPress);
+    device.notifier.emitPress(launchPress);
   }
 
   const services = createServices(device);

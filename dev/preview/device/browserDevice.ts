@@ -79,7 +79,7 @@ function createToastNotifier(system: SystemStore) {
     onDelivered(notification) {
       const { serverId, id: alertId } = notification.alert;
       if (system.getState().showsToasts) {
-        showToast(notification, () => notifier.press({ serverId, alertId }));
+        showToast(notification, () => notifier.emitPress({ serverId, alertId }));
       }
     },
   });

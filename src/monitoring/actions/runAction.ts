@@ -85,7 +85,7 @@ async function confirmAction(
   do {
     await new Promise<void>(resolve => setTimeout(resolve, REFETCH_DELAY_MS));
     const result = signal.aborted ? null : await checkServer(services, serverId, { scope: 'ids' });
-    // With nobody watching, no more requests are sent. The next check shows the outcome.
+    // Once `signal` is aborted, no more requests are sent. The next check shows the outcome.
     if (!result || (result.reading && hasReachedGoal(action, before, result.reading))) {
       return null;
     }

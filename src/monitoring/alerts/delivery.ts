@@ -19,7 +19,7 @@ const SUMMARY_EXTENSION_MS = 2 * MINUTE_MS;
 /** The alerts that one notification stands for. */
 type Batch = [Alert, ...Alert[]];
 
-/** Critical alerts are batched apart, so that they never hide among a reboot's changes. */
+/** Critical alerts get their own batch, so that a summary of other alerts never includes one. */
 function splitIntoBatches(alerts: Alert[]): Batch[] {
   const critical = alerts.filter(alert => alert.severity === 'critical');
   const others = alerts.filter(alert => alert.severity !== 'critical');
@@ -93,7 +93,7 @@ export async function deliverPendingAlerts(services: Services, serverId: string)
       silent: localizer.t('notifications.silentChannel'),
     });
     for (const batch of batches) {
-      // A notification that the system refuses must not hold back the others.
+      // A notification that the system refuses must not block the others.
       await postBatch(services, localizer, batch).catch(() => {});
     }
   } catch {

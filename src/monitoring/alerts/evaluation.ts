@@ -58,7 +58,7 @@ export function clearRemovedTargets(
   clearConditions(evaluation, key => key.startsWith(keyPrefix) && !currentKeys.has(key));
 }
 
-/** A warning of the server does not stand in for a critical alert, which sounds in quiet hours. */
+/** A warning of the server does not suppress a critical alert, which sounds in quiet hours. */
 function wasAnnounced({ state, now }: Evaluation, key: string, draft: AlertDraft): boolean {
   const announcement = state.announcedConditions?.find(each => each.key === key);
   return (

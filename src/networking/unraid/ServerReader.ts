@@ -22,7 +22,7 @@ import { mergeRootResults, queryRoots, type RootResults, type ValidationCache } 
 const SLOW_TIER_INTERVAL_MS = MINUTE_MS;
 const CORE_ROOTS: Root[] = ['metrics', 'array', 'docker', 'vms'];
 
-/** A root that has merely failed is asked again by the next read. */
+/** A root in state `failed` has no delay, and is requested again by the next read. */
 const RETRY_DELAYS_MS: Partial<Record<PartState, number>> = {
   off: 30 * SECOND_MS,
   forbidden: MINUTE_MS,
@@ -46,7 +46,7 @@ export class ServerReader {
     this.api = { capabilities, apiVersion: null };
   }
 
-  async read(request: ReadRequest, options: RequestOptions): Promise<Reading> {
+  async readRecords(request: ReadRequest, options: RequestOptions): Promise<Reading> {
     const startedAtMs = this.clock.getElapsedMs();
     const tier = this.chooseTier(request, startedAtMs);
     const linkHost = request.linkHost ?? this.hostname;
@@ -56,14 +56,14 @@ export class ServerReader {
     }
 
     const plan = planRequest(request, tier, this.api, this.resolvedLinkHost === linkHost);
-    let results = await this.query(plan, options);
+    let results = await this.queryDueRoots(plan, options);
     this.checkVersions(results);
     assertSomePartIsReadable(results);
     let reading = convertReading(results, context);
 
     const followUpPlan = planFollowUp(request, results, reading, this.api);
     if (listRoots(followUpPlan).length > 0) {
-      results = mergeRootResults(results, await this.query(followUpPlan, options));
+      results = mergeRootResults(results, await this.queryDueRoots(followUpPlan, options));
       reading = convertReading(results, context);
     }
 
@@ -84,7 +84,7 @@ export class ServerReader {
   }
 
   /** Leaves suspended roots out of `plan` until their retry is due. */
-  private async query(plan: QueryPlan, options: RequestOptions): Promise<RootResults> {
+  private async queryDueRoots(plan: QueryPlan, options: RequestOptions): Promise<RootResults> {
     const nowMs = this.clock.getElapsedMs();
     const duePlan = { ...plan };
     const suspendedStates: RootResults['states'] = {};

@@ -33,8 +33,11 @@ const LONG_REQUEST_OPTIONS: RequestOptions = { timeoutMs: MINUTE_MS, sendOnce: t
 const oldVersionSchema = v.object({ vars: v.object({ version: requiredText }) });
 
 /** Tells an OS that is too old from a supported OS whose API is too old. */
-async function describeOldApi(send: GraphqlClient, options: RequestOptions): Promise<Problem> {
-  const reply = await send({ query: OPERATIONS.oldVersion }, options).catch(() => null);
+async function describeOldApi(
+  sendOperation: GraphqlClient,
+  options: RequestOptions,
+): Promise<Problem> {
+  const reply = await sendOperation({ query: OPERATIONS.oldVersion }, options).catch(() => null);
   const version = parseOrNull(oldVersionSchema, reply?.data)?.vars.version ?? null;
   return version && isVersionBelow(version, MINIMUM_OS_VERSION)
     ? { kind: 'too_old', cause: 'os_too_old', version }
@@ -58,32 +61,41 @@ export async function connectToUnraid(
   const probeReply = await sendProbe({ query: OPERATIONS.probe }, probeOptions);
   const capabilities = convertCapabilities(probeReply);
 
-  const send = createGraphqlClient(httpClient, { baseUrl, apiKey, isConnected: true });
+  const sendOperation = createGraphqlClient(httpClient, { baseUrl, apiKey, isConnected: true });
   if (!capabilities) {
-    throw new ProblemError(await describeOldApi(send, probeOptions));
+    throw new ProblemError(await describeOldApi(sendOperation, probeOptions));
   }
-  const reader = new ServerReader(send, device.clock, new URL(baseUrl).hostname, capabilities);
+  const reader = new ServerReader(
+    sendOperation,
+    device.clock,
+    new URL(baseUrl).hostname,
+    capabilities,
+  );
 
   return {
     capabilities,
-    read: (request, options) => reader.read(request, options),
+    readRecords: (request, options) => reader.readRecords(request, options),
 
     async readPart(part, cache, options) {
-      return convertOnDemandPart(part, await send({ query: OPERATIONS[part] }, options), cache);
+      return convertOnDemandPart(
+        part,
+        await sendOperation({ query: OPERATIONS[part] }, options),
+        cache,
+      );
     },
 
     async readNetworkCounters(options) {
-      const reply = await send({ query: OPERATIONS.network }, options);
+      const reply = await sendOperation({ query: OPERATIONS.network }, options);
       return convertNetworkCounters(requireData(networkReplySchema, reply));
     },
 
     async readLogs(id, options) {
-      const reply = await send({ query: OPERATIONS.logs, variables: { id } }, options);
+      const reply = await sendOperation({ query: OPERATIONS.logs, variables: { id } }, options);
       return convertLogs(requireData(logsReplySchema, reply));
     },
 
     async readSmartPasses(disks) {
-      const reply = await send({ query: OPERATIONS.smart }, LONG_REQUEST_OPTIONS);
+      const reply = await sendOperation({ query: OPERATIONS.smart }, LONG_REQUEST_OPTIONS);
       return filterSmartPasses(requireData(smartReplySchema, reply), disks);
     },
 
@@ -92,7 +104,7 @@ export async function connectToUnraid(
       if (!mutation) {
         return { kind: 'not_found' };
       }
-      return convertMutationReply(await send(mutation, LONG_REQUEST_OPTIONS), apiKey);
+      return convertMutationReply(await sendOperation(mutation, LONG_REQUEST_OPTIONS), apiKey);
     },
 
     subscribeToUsage: listener => subscribeToUsage(device.network, endpoint, apiKey, listener),

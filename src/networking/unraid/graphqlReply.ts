@@ -24,7 +24,7 @@ const replySchema = v.pipe(
 export type GraphqlError = v.InferOutput<typeof errorSchema>;
 export type GraphqlReply = v.InferOutput<typeof replySchema>;
 
-interface RequestFacts {
+interface RequestContext {
   baseUrl: string;
   hasKey: boolean;
   /** False until an Unraid API has answered at this address. */
@@ -43,7 +43,10 @@ function classifyRedirect(location: string, baseUrl: string): Problem {
     : SIGN_IN_PROBLEM;
 }
 
-function classifyStatus({ status, headers }: HttpResponse, request: RequestFacts): Problem | null {
+function classifyStatus(
+  { status, headers }: HttpResponse,
+  request: RequestContext,
+): Problem | null {
   if (status >= 300 && status < 400) {
     return classifyRedirect(headers.location ?? '', request.baseUrl);
   }
@@ -55,7 +58,7 @@ function classifyStatus({ status, headers }: HttpResponse, request: RequestFacts
   return status >= 502 ? { kind: 'unreachable', cause: 'gateway' } : null;
 }
 
-function classifyForeignBody({ status, body }: HttpResponse, request: RequestFacts): Problem {
+function classifyNonGraphqlBody({ status, body }: HttpResponse, request: RequestContext): Problem {
   const firstCharacter = body.trimStart()[0];
   if (firstCharacter === '<' && status === 404 && isHttpsUrl(request.baseUrl)) {
     return { kind: 'not_unraid', cause: 'strict_ssl' };
@@ -68,7 +71,7 @@ function classifyForeignBody({ status, body }: HttpResponse, request: RequestFac
 }
 
 /** Returns the reply, or throws when the response rules out every part of the server. */
-export function parseGraphqlReply(response: HttpResponse, request: RequestFacts): GraphqlReply {
+export function parseGraphqlReply(response: HttpResponse, request: RequestContext): GraphqlReply {
   const reply = parseOrNull(replySchema, parseJson(response.body));
   if (!reply?.data) {
     if (response.body.includes('The CORS policy for this site')) {
@@ -84,7 +87,7 @@ export function parseGraphqlReply(response: HttpResponse, request: RequestFacts)
   }
   const statusProblem = classifyStatus(response, request);
   if (statusProblem || !reply) {
-    throw new ProblemError(statusProblem ?? classifyForeignBody(response, request));
+    throw new ProblemError(statusProblem ?? classifyNonGraphqlBody(response, request));
   }
 
   for (const { extensions, message } of reply.errors) {

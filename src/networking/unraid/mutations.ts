@@ -30,21 +30,23 @@ function selectContainerAction(
   { state }: Container,
   capabilities: Capabilities,
 ): string {
-  const select = (each: ContainerVerb) => `docker{${DOCKER_FIELDS[each]}(id:$id){state}}`;
+  const selectVerb = (each: ContainerVerb) => `docker{${DOCKER_FIELDS[each]}(id:$id){state}}`;
   if (verb !== 'restart' || capabilities.containerRestart) {
-    return select(verb);
+    return selectVerb(verb);
   }
   // Stopping a stopped container is an error, after which the API would skip the start.
   const isStopped = state === 'exited' || state === 'created';
-  return isStopped ? select('start') : `first:${select('stop')} second:${select('start')}`;
+  return isStopped
+    ? selectVerb('start')
+    : `first:${selectVerb('stop')} second:${selectVerb('start')}`;
 }
 
 // libvirt refuses to shut down a paused VM.
 function selectVmAction(verb: VmVerb, vm: Vm): string {
-  const select = (each: VmVerb) => `vm{${each}(id:$id)}`;
+  const selectVerb = (each: VmVerb) => `vm{${each}(id:$id)}`;
   return verb === 'stop' && vm.state === 'paused'
-    ? `first:${select('resume')} second:${select('stop')}`
-    : select(verb);
+    ? `first:${selectVerb('resume')} second:${selectVerb('stop')}`
+    : selectVerb(verb);
 }
 
 function buildTargetedMutation(selection: string, id: string): Operation {

@@ -9,7 +9,7 @@ import type { GraphqlError, GraphqlReply } from './graphqlReply';
 const SERVICE_OFF_MESSAGE =
   /Docker socket unavailable|VMs are not available|Failed to get UPS data|Parity history file not found/;
 
-/** The state of the part that `error` took away. */
+/** The state of the part that failed with `error`. */
 export function classifyPartError(error: GraphqlError | undefined): PartState {
   if (error?.extensions.code === 'FORBIDDEN') {
     return 'forbidden';

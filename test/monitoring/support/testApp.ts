@@ -64,11 +64,11 @@ export async function createTestApp({ getDraft, credentials, ...nasOptions }: Te
     getVm: name => findByName(nas.state.vms, name),
     listMutations: () => nas.traffic.filter(isMutation),
 
-    check: (options?) => runWithTimers(checkServer(app.services, serverId, options)),
-    async poll(count = 1, intervalMs = 5 * SECOND_MS) {
+    runCheck: (options?) => runWithTimers(checkServer(app.services, serverId, options)),
+    async pollServer(count = 1, intervalMs = 5 * SECOND_MS) {
       for (let index = 0; index < count; index += 1) {
         jest.advanceTimersByTime(intervalMs);
-        await app.check();
+        await app.runCheck();
       }
     },
     /** Starts a new process on the same storage. */
@@ -104,6 +104,6 @@ export async function createTestApp({ getDraft, credentials, ...nasOptions }: Te
 /** Like `createTestApp`, after a first check. */
 export async function connectTestApp(options?: TestAppOptions) {
   const app = await createTestApp(options);
-  await app.check();
+  await app.runCheck();
   return app;
 }

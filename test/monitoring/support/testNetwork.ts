@@ -18,11 +18,11 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-export function toRemoteUrl(loopbackUrl: string) {
+export function buildRemoteUrl(loopbackUrl: string) {
   return loopbackUrl.replace('127.0.0.1', REMOTE_HOSTNAME);
 }
 
-function toLoopbackUrl(url: string) {
+function buildLoopbackUrl(url: string) {
   const loopbackUrl = url.replace(REMOTE_HOSTNAME, '127.0.0.1');
   if (new URL(loopbackUrl).hostname !== '127.0.0.1') {
     throw new Error(`url ${url} does not belong to a stand-in`);
@@ -37,7 +37,7 @@ export function createTestNetwork() {
     /** Runs before each request is sent. */
     onRequest(_request: HttpRequest) {},
     async request(request: HttpRequest) {
-      const mappedRequest = { ...request, url: toLoopbackUrl(request.url) };
+      const mappedRequest = { ...request, url: buildLoopbackUrl(request.url) };
       network.requests.push(request);
       network.onRequest(request);
       pendingRequests.add(mappedRequest);
@@ -46,7 +46,7 @@ export function createTestNetwork() {
       return result;
     },
     openSocket: (request, onEvent) =>
-      nodeNetwork.openSocket({ ...request, url: toLoopbackUrl(request.url) }, onEvent),
+      nodeNetwork.openSocket({ ...request, url: buildLoopbackUrl(request.url) }, onEvent),
   };
   return network;
 }

@@ -28,14 +28,14 @@ interface ActionBarProps {
 /** The actions of one target, with their confirmations and the error of the last one. */
 export const ActionBar = memo(function ActionBarView({ actionTarget, buttons }: ActionBarProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { status, isAvailable, run, dismissError } = useActionControl(actionTarget);
+  const requestConfirmation = useConfirm();
+  const { status, isAvailable, startAction, dismissError } = useActionControl(actionTarget);
   const runningVerb = status?.phase === 'running' ? status.action.verb : null;
 
   async function handlePress({ action, confirmation, alternativeAction = action }: ActionButton) {
-    const choice = confirmation ? await confirm(confirmation) : 'confirm';
+    const choice = confirmation ? await requestConfirmation(confirmation) : 'confirm';
     if (choice) {
-      await run(choice === 'alternative' ? alternativeAction : action);
+      await startAction(choice === 'alternative' ? alternativeAction : action);
     }
   }
 

@@ -99,7 +99,7 @@ export function SearchableList<Item extends { name: string }>(props: SearchableL
       }
     >
       {hasItems && (
-        // Outside the list, where a change of rows cannot take the keyboard away.
+        // Outside the list, where a change of rows cannot dismiss the keyboard.
         <SearchField ref={searchField} label={searchLabel} onChange={setQuery} />
       )}
       <CardList

@@ -13,7 +13,7 @@ import { MOTION } from 'src/theme';
 interface StatusDotProps {
   color: string;
   isHollow?: boolean;
-  /** The dot pulses once whenever this changes. An endless pulse would keep the GPU awake. */
+  /** The dot pulses once whenever this changes. A looping animation would keep the GPU busy. */
   pulseKey?: number | null;
 }
 

@@ -38,7 +38,7 @@ export function AlertsScreen() {
   const { t } = useTranslation();
   const { store } = useServices();
   const { isWide } = useLayout();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const servers = useServers();
   const feeds = useAppStore(state =>
     Object.values(state.slices).map(slice => slice.alertLog.alerts),
@@ -59,7 +59,7 @@ export function AlertsScreen() {
       confirmLabel: t('alerts.clearAll'),
       isDestructive: true,
     };
-    if (await confirm(confirmation)) {
+    if (await requestConfirmation(confirmation)) {
       clearAllAlerts(store);
       setFilter(NO_FILTER);
     }

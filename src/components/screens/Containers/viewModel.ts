@@ -36,7 +36,7 @@ const VERBS_BY_STATE: Record<ContainerState, ContainerVerb[]> = {
 /** What a row needs from the store besides its container. */
 export interface ContainerContext {
   usage: ContainerUsage | undefined;
-  /** Whether usage is on its way, so that its place is kept. */
+  /** Whether a source reports usage, so that the row reserves space for it. */
   isUsageExpected: boolean;
   canResume: boolean;
 }

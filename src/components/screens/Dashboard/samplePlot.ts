@@ -4,7 +4,7 @@ import type { Plot, PlotPoint } from 'src/types/presentation';
 import type { MetricSample } from 'src/types/records';
 import { hasElapsed, SECOND_MS } from 'src/utils/time';
 
-/** Allows for a slow reply. A longer pause between samples means that nobody was watching. */
+/** Allows for a slow reply. A longer gap between samples means that polling was paused. */
 const MAX_SAMPLE_DELAY_MS = 20 * SECOND_MS;
 
 export type SampleReader = (sample: MetricSample) => number | null;

@@ -7,7 +7,7 @@ import type { ArrayState, Disk, SystemInfo } from 'src/types/records';
 import { isParityActive } from 'src/utils/health';
 
 import { hasParityDisk } from '../Storage/parityViewModel';
-import { describeDiskFailures, isStorageInTrouble } from '../Storage/viewModel';
+import { describeDiskFailures, hasStorageFault } from '../Storage/viewModel';
 
 function describeParity({ t, format }: Localizer, array: ArrayState, disks: Disk[]): string {
   const { parityStatus, parityErrors, parityLastCheck } = array;
@@ -38,7 +38,7 @@ export function buildArrayHero(
     return null;
   }
   return {
-    isAlarm: isStorageInTrouble(array, disks),
+    isAlarm: hasStorageFault(array, disks),
     eyebrow: t('dashboard.array'),
     chip: t('dashboard.diskCount', { count: disks.filter(disk => disk.role !== 'boot').length }),
     figure: t(`arrayState.${array.state}`),

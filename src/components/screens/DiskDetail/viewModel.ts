@@ -15,7 +15,7 @@ import { HOUR_MS } from 'src/utils/time';
 
 import { describeDiskState, describeTemperature, getUsageLabel } from '../Storage/viewModel';
 
-/** Background checks are 15 minutes or more apart. Beyond this, the disk slept or was not watched. */
+/** Background checks are 15 minutes or more apart. A longer gap is standby or paused polling. */
 const MAX_POINT_GAP_MS = HOUR_MS;
 const SCALE_STEP_C = 10;
 

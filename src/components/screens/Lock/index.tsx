@@ -22,9 +22,9 @@ export function LockScreen({ lock }: { lock: Lock }) {
   const hasFailed = useStore(lock.store, state => state.hasFailed);
   const isActive = useLifecycle() === 'active';
   const hasPrompted = useRef(false);
-  const unlock = useCallback(
+  const unlockApp = useCallback(
     (method: 'biometrics' | 'passcode') =>
-      lock.unlock(method, { title: t('lock.prompt'), cancelLabel: t('common.cancel') }),
+      lock.unlockApp(method, { title: t('lock.prompt'), cancelLabel: t('common.cancel') }),
     [lock, t],
   );
 
@@ -32,9 +32,9 @@ export function LockScreen({ lock }: { lock: Lock }) {
   useEffect(() => {
     if (isActive && !hasPrompted.current) {
       hasPrompted.current = true;
-      void unlock('biometrics');
+      void unlockApp('biometrics');
     }
-  }, [isActive, unlock]);
+  }, [isActive, unlockApp]);
 
   return (
     <Screen>
@@ -51,8 +51,16 @@ export function LockScreen({ lock }: { lock: Lock }) {
           </Text>
         </Column>
         {hasFailed && <Banner tone="red" message={t('lock.failed')} />}
-        <Button label={t('lock.unlock')} icon="fingerprint" onPress={() => unlock('biometrics')} />
-        <Button label={t('lock.usePasscode')} variant="second" onPress={() => unlock('passcode')} />
+        <Button
+          label={t('lock.unlock')}
+          icon="fingerprint"
+          onPress={() => unlockApp('biometrics')}
+        />
+        <Button
+          label={t('lock.usePasscode')}
+          variant="second"
+          onPress={() => unlockApp('passcode')}
+        />
       </ScrollPage>
     </Screen>
   );

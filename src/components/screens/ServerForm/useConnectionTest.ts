@@ -31,14 +31,14 @@ interface CompletedTest {
   signature: string;
 }
 
-/** Runs Test connection for the form's values, after the questions that sending a secret needs. */
+/** Runs Test connection for the form's values, after any confirmation to send a secret. */
 export function useConnectionTest(
   form: UseFormReturn<ServerFormValues>,
   saved: SavedServer | null,
 ) {
   const { t } = useTranslation();
   const device = useDevice();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const pinnedAddresses = useRef(listPinnedAddresses(saved));
   const consents = useRef(new Set<string>());
   const abortController = useRef<AbortController>(null);
@@ -54,7 +54,7 @@ export function useConnectionTest(
       confirmLabel: t(`serverForm.${topic}Confirm`),
       isDestructive: true,
     };
-    if (newUrls.length > 0 && !(await confirm(confirmation))) {
+    if (newUrls.length > 0 && !(await requestConfirmation(confirmation))) {
       return false;
     }
     newUrls.forEach(url => consents.current.add(topic + url));
@@ -65,7 +65,7 @@ export function useConnectionTest(
     form.setValue(URL_FIELDS[role], baseUrl, { shouldDirty: true });
   }
 
-  /** Resolves to null when the user declined a question, typed on or left meanwhile. */
+  /** Resolves to null when the user declined a confirmation, edited a field or left meanwhile. */
   async function runTest(): Promise<CompletedTest | null> {
     const values = form.getValues();
     const signature = getConnectionSignature(values);

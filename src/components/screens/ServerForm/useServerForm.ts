@@ -35,7 +35,7 @@ export function useServerForm(saved: SavedServer | null) {
   const services = useServices();
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { closeSheet } = useSheet();
   const form = useForm<ServerFormValues>({
     mode: 'onTouched',
@@ -49,15 +49,15 @@ export function useServerForm(saved: SavedServer | null) {
   const isBusy = useRef(false);
   const isFinished = useRef(false);
 
-  const needsNoTest = (values: ServerFormValues) =>
+  const canSkipTest = (values: ServerFormValues) =>
     saved !== null && isConnectionUnchanged(values, saved, connectionTest.getPinnedAddresses());
 
   // A newly trusted certificate is a change that no field shows.
-  const hasChanges = form.formState.isDirty || (saved !== null && !needsNoTest(form.getValues()));
+  const hasChanges = form.formState.isDirty || (saved !== null && !canSkipTest(form.getValues()));
   useUnsavedChanges(form, saved?.server.id ?? null, hasChanges, isFinished);
 
   /** Ignores a second tap that arrives before the buttons have been disabled. */
-  async function runTask(task: Task, work: () => Promise<unknown>) {
+  async function runTask(task: Task, callback: () => Promise<unknown>) {
     if (isBusy.current || isFinished.current) {
       return;
     }
@@ -65,7 +65,7 @@ export function useServerForm(saved: SavedServer | null) {
     setRunningTask(task);
     setCommitError(null);
     try {
-      await work();
+      await callback();
     } finally {
       isBusy.current = false;
       setRunningTask(null);
@@ -101,7 +101,7 @@ export function useServerForm(saved: SavedServer | null) {
 
   async function saveValues(values: ServerFormValues) {
     Keyboard.dismiss();
-    if (saved && needsNoTest(values)) {
+    if (saved && canSkipTest(values)) {
       await commitAndClose(() =>
         editServer(services, saved.server.id, buildDraft(values, saved.server), null),
       );
@@ -126,7 +126,7 @@ export function useServerForm(saved: SavedServer | null) {
     }
     Keyboard.dismiss();
     const test = await runTest();
-    if (saved && test && canConnect(test.result) && needsNoTest(form.getValues())) {
+    if (saved && test && canConnect(test.result) && canSkipTest(form.getValues())) {
       // The saved settings work, so polling need not stay paused or wait out its backoff.
       void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.check(saved.server.id) });
     }
@@ -139,7 +139,7 @@ export function useServerForm(saved: SavedServer | null) {
       confirmLabel: t('serverForm.delete'),
       isDestructive: true,
     };
-    if (await confirm(confirmation)) {
+    if (await requestConfirmation(confirmation)) {
       await runTask('delete', () => commitAndClose(() => deleteServer(services, server.id)));
     }
   }
@@ -150,7 +150,7 @@ export function useServerForm(saved: SavedServer | null) {
     runningTask,
     commitError,
     isSaveBlocked:
-      currentTest !== null && !canConnect(currentTest.result) && !needsNoTest(form.getValues()),
+      currentTest !== null && !canConnect(currentTest.result) && !canSkipTest(form.getValues()),
     testConnection: () => runTask('test', validateAndTest),
     saveServer: () => runTask('save', form.handleSubmit(saveValues)),
     confirmAndDelete,

@@ -23,7 +23,7 @@ export function useUnsavedChanges(
 ): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { reset } = form;
 
   usePreventRemove(hasChanges, async ({ data }) => {
@@ -33,7 +33,7 @@ export function useUnsavedChanges(
       confirmLabel: t('serverForm.discard'),
       isDestructive: true,
     };
-    if (isFinished.current || (await confirm(confirmation))) {
+    if (isFinished.current || (await requestConfirmation(confirmation))) {
       isFinished.current = true;
       navigation.dispatch(data.action);
     }

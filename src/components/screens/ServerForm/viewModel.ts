@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { describeProblem } from 'src/i18n/describeProblem';
 import { CONTROL_RIGHTS, READ_RIGHTS } from 'src/i18n/rights';
-import type { AddressTestResult } from 'src/monitoring/connectionTest';
+import type { AddressTestResult } from 'src/monitoring/addressTest';
 import type { Problem } from 'src/types/problem';
 import type { Reading } from 'src/types/reading';
 import { isHttpsUrl } from 'src/utils/hosts';

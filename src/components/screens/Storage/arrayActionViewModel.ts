@@ -6,7 +6,7 @@ import type { ActionButton } from 'src/types/presentation';
 import type { ArrayState } from 'src/types/records';
 import { isArrayStarted } from 'src/utils/health';
 
-import { isStorageInTrouble } from './viewModel';
+import { hasStorageFault } from './viewModel';
 
 const ACTIVE_STATES = ['running', 'paused', 'restarting'];
 
@@ -65,6 +65,6 @@ export function buildArrayButtons(
     return [buildStopButton(t, cache, warnings)];
   }
   return array.state === 'stopped'
-    ? [buildStartButton(t, isStorageInTrouble(array, cache.disks), warnings)]
+    ? [buildStartButton(t, hasStorageFault(array, cache.disks), warnings)]
     : [];
 }

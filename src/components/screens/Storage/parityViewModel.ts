@@ -62,7 +62,7 @@ export function buildParityCard(localizer: Localizer, array: ArrayState, disks: 
 
   if (isParityActive(array)) {
     const duration = formatKnown(estimateSecondsLeft(array, disks), format.duration);
-    const pace: Figure[] = [
+    const progressFigures: Figure[] = [
       { label: t('parity.speed'), value: formatKnown(array.paritySpeedBps, format.rate) },
       { label: t('parity.timeLeft'), value: duration && t('parity.about', { duration }) },
     ];
@@ -75,7 +75,7 @@ export function buildParityCard(localizer: Localizer, array: ArrayState, disks: 
       figures:
         parityStatus === 'paused'
           ? [errors]
-          : [errors, ...pace.filter(figure => figure.value !== null)],
+          : [errors, ...progressFigures.filter(figure => figure.value !== null)],
     };
   }
   if (!hasParityDisk(disks)) {

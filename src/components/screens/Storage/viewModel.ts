@@ -24,7 +24,7 @@ export function buildCapacityBar(usedB: number | null, totalB: number | null, ru
     : ({ pct, tone: pct > rule.storageMaxPct ? 'amber' : 'blue' } as const);
 }
 
-export function isStorageInTrouble(array: ArrayState, disks: Disk[]): boolean {
+export function hasStorageFault(array: ArrayState, disks: Disk[]): boolean {
   return (
     array.state === 'degraded' || !!array.unidentifiedMissingCount || disks.some(hasDiskFailed)
   );
@@ -49,7 +49,7 @@ export function buildCapacityHero(
   const { capacityUsedB, capacityTotalB, state } = array;
   const failures = describeDiskFailures(t, array, disks);
   const hero = {
-    isAlarm: isStorageInTrouble(array, disks),
+    isAlarm: hasStorageFault(array, disks),
     eyebrow: t('storage.title'),
     chip: t(`arrayState.${state}`),
   };

@@ -68,7 +68,7 @@ export function evaluateServerNotices(evaluation: Evaluation, reading: Reading):
   const ids = new Set([...notices.map(notice => notice.id), ...(seen?.ids ?? [])]);
   state.seenNotices = {
     ids: [...ids].slice(0, MAX_SEEN_NOTICE_IDS),
-    // The earlier of the two clocks, so that one that is ahead cannot silence new notices.
+    // The earlier of the two clocks, so that one that is ahead cannot suppress new notices.
     newestAt: Math.min(getServerTime(reading), now),
   };
 }

@@ -19,7 +19,7 @@ function isServiceRunning(partState: PartState | undefined): boolean | null {
   return partState === 'ok' || partState === 'off' ? partState === 'ok' : null;
 }
 
-/** Fires on the change from running to off, so a service that was never seen running is silent. */
+/** Fires on the change from running to off, so never for a service that was not seen running. */
 function observeService(
   { state, drafts }: Evaluation,
   service: Service,
@@ -75,16 +75,21 @@ export function evaluateServices(evaluation: Evaluation, { array, partStates }: 
   const { containerChange, vmChange } = evaluation.rule;
   const isStarted = array && array.state !== 'unknown' ? isArrayStarted(array) : null;
   // A stopped array takes Docker and the VMs with it, which is one warning and not three.
-  const isOwnFailure = isStarted !== false;
+  const isIndependentOfArray = isStarted !== false;
 
   observeService(evaluation, 'array', isStarted, true);
   observeService(
     evaluation,
     'docker',
     isServiceRunning(partStates.containers),
-    containerChange && isOwnFailure,
+    containerChange && isIndependentOfArray,
   );
-  observeService(evaluation, 'vms', isServiceRunning(partStates.vms), vmChange && isOwnFailure);
+  observeService(
+    evaluation,
+    'vms',
+    isServiceRunning(partStates.vms),
+    vmChange && isIndependentOfArray,
+  );
   if (isStarted !== null) {
     advanceExpectedArrayChange(evaluation, isStarted);
   }

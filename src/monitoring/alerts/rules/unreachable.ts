@@ -17,8 +17,11 @@ function createDraft(event: AlertEvent): AlertDraft {
   return { kind: 'unreachable', severity: 'warning', targetId: null, event };
 }
 
-/** A problem that will not pass without the owner. */
-function needsOwner({ kind, cause, fingerprint }: Problem, isFirstFailure: boolean): boolean {
+/** Whether the problem persists until the user changes a setting. */
+function requiresUserAction(
+  { kind, cause, fingerprint }: Problem,
+  isFirstFailure: boolean,
+): boolean {
   if (kind === 'certificate') {
     return fingerprint !== undefined;
   }
@@ -49,7 +52,7 @@ function evaluateFailure(evaluation: Evaluation, problem: Problem, source: Check
   const { server, rule, state, counters } = evaluation;
   const isFirstFailure = counters.outage === null;
   const isOutageConfirmed = extendOutage(evaluation, 'outage', source);
-  // A local address is silent, or belongs to another device, whenever its owner leaves home.
+  // A local address is unreachable, or belongs to another device, whenever its owner leaves home.
   if (suggestsOtherNetwork(problem) && hasOnlyLocalAddresses(server)) {
     return;
   }
@@ -66,7 +69,8 @@ function evaluateFailure(evaluation: Evaluation, problem: Problem, source: Check
   const isReported = state.openConditions.some(key => key.startsWith(KEY_PREFIX));
   observeCondition(evaluation, {
     key: KEY_PREFIX + problem.kind,
-    isBad: needsOwner(problem, isFirstFailure) || (isApiOutageConfirmed && !isReported) || null,
+    isBad:
+      requiresUserAction(problem, isFirstFailure) || (isApiOutageConfirmed && !isReported) || null,
     isEnabled: true,
     createDraft: () => createDraft({ type: 'monitoring_stopped', problem }),
   });

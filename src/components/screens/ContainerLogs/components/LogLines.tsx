@@ -24,13 +24,13 @@ export function LogLines({ lines, isScrolledUp, onScrolledUpChange }: LogLinesPr
   const scrollRef = useRef<ScrollView>(null);
   const lastOffset = useRef(0);
   const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
-  const keepAtEnd = useCallback(() => {
+  const autoScrollToEnd = useCallback(() => {
     if (!isScrolledUp) {
       scrollToEnd();
     }
   }, [isScrolledUp]);
   // A refresh returns to the end, also when the new lines are as tall as the old ones.
-  useEffect(keepAtEnd, [keepAtEnd]);
+  useEffect(autoScrollToEnd, [autoScrollToEnd]);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -50,8 +50,8 @@ export function LogLines({ lines, isScrolledUp, onScrolledUpChange }: LogLinesPr
         tabIndex={0}
         scrollEventThrottle={50}
         onScroll={event => handleScroll(event.nativeEvent)}
-        onContentSizeChange={keepAtEnd}
-        onLayout={keepAtEnd}
+        onContentSizeChange={autoScrollToEnd}
+        onLayout={autoScrollToEnd}
         contentContainerStyle={[styles.content, LEFT_TO_RIGHT, { paddingBottom: bottom }]}
       >
         {splitIntoBlocks(lines).map((block, index) => (

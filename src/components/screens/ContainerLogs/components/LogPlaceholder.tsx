@@ -11,7 +11,7 @@ interface LogPlaceholderProps {
   onRetry(): void;
 }
 
-/** What stands in place of the lines when there are none. */
+/** The loading, empty and error states of the log. */
 export function LogPlaceholder({ logs, hasFailed, onRetry }: LogPlaceholderProps) {
   const { t } = useTranslation();
   const isOffline = useActiveSlice(slice => slice.cache.connection.problem !== null);

@@ -11,7 +11,7 @@ export function ForgetDiskButton({ name }: { name: string }) {
   const { store } = useServices();
   const serverId = useActiveServerId();
   const { refresh } = useRefresh();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
 
   async function handlePress() {
     const confirmation = {
@@ -20,7 +20,7 @@ export function ForgetDiskButton({ name }: { name: string }) {
       confirmLabel: t('disk.forget'),
       isDestructive: true,
     };
-    if (await confirm(confirmation)) {
+    if (await requestConfirmation(confirmation)) {
       forgetDisk(store, serverId, name);
       refresh();
     }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Section } from 'src/components/common';
 import { useDevice } from 'src/hooks/useServices';
-import type { AddressTestResult, AgentTestResult } from 'src/monitoring/connectionTest';
+import type { AddressTestResult, AgentTestResult } from 'src/monitoring/addressTest';
 import { isConnectionFailure } from 'src/monitoring/problems';
 import type { ServerTestResult } from 'src/monitoring/serverTest';
 import type { Address } from 'src/types/server';
@@ -12,7 +12,7 @@ import type { AddressRole } from '../useConnectionTest';
 import { buildTestSteps, describeTestResult } from '../viewModel';
 import { TestSteps } from './TestSteps';
 
-interface Fixes {
+interface FixHandlers {
   onUseAddress(role: AddressRole, baseUrl: string): void;
   onTrustCertificate(address: Address): void;
 }
@@ -21,7 +21,7 @@ function TrustButton({
   baseUrl,
   pin,
   onTrustCertificate,
-}: Address & Pick<Fixes, 'onTrustCertificate'>) {
+}: Address & Pick<FixHandlers, 'onTrustCertificate'>) {
   const { t } = useTranslation();
   return (
     <Button
@@ -35,8 +35,8 @@ function TrustButton({
 function AddressReport({
   role,
   result,
-  ...fixes
-}: Fixes & { role: AddressRole; result: AddressTestResult }) {
+  ...fixHandlers
+}: FixHandlers & { role: AddressRole; result: AddressTestResult }) {
   const { t } = useTranslation();
   const device = useDevice();
   const { baseUrl } = result.address;
@@ -55,10 +55,10 @@ function AddressReport({
         <Button
           label={t('connectionTest.useAddress')}
           icon="lock"
-          onPress={() => fixes.onUseAddress(role, location)}
+          onPress={() => fixHandlers.onUseAddress(role, location)}
         />
       ) : null}
-      {fingerprint ? <TrustButton baseUrl={baseUrl} pin={fingerprint} {...fixes} /> : null}
+      {fingerprint ? <TrustButton baseUrl={baseUrl} pin={fingerprint} {...fixHandlers} /> : null}
       {mayLackPermission && (
         <Button
           label={t('connectionTest.allowLocalNetwork')}
@@ -71,7 +71,7 @@ function AddressReport({
   );
 }
 
-function AgentReport({ result, ...fixes }: Fixes & { result: AgentTestResult }) {
+function AgentReport({ result, ...fixHandlers }: FixHandlers & { result: AgentTestResult }) {
   const { t } = useTranslation();
   const { address, status, fingerprint } = result;
   return (
@@ -80,7 +80,7 @@ function AgentReport({ result, ...fixes }: Fixes & { result: AgentTestResult }) 
       {fingerprint ? (
         <>
           <TestSteps steps={[{ name: 'certificate', status: 'failed', fingerprint }]} />
-          <TrustButton baseUrl={address.baseUrl} pin={fingerprint} {...fixes} />
+          <TrustButton baseUrl={address.baseUrl} pin={fingerprint} {...fixHandlers} />
         </>
       ) : null}
     </>
@@ -89,10 +89,10 @@ function AgentReport({ result, ...fixes }: Fixes & { result: AgentTestResult }) 
 
 export function TestReport({
   result: { home, away, agent },
-  ...fixes
-}: Fixes & { result: ServerTestResult }) {
+  ...fixHandlers
+}: FixHandlers & { result: ServerTestResult }) {
   const { t } = useTranslation();
-  const homeReport = <AddressReport role="home" result={home} {...fixes} />;
+  const homeReport = <AddressReport role="home" result={home} {...fixHandlers} />;
   if (!away && !agent) {
     return homeReport;
   }
@@ -101,12 +101,12 @@ export function TestReport({
     away && {
       title: t('serverForm.awayUrl'),
       hasPassed: !away.problem,
-      report: <AddressReport role="away" result={away} {...fixes} />,
+      report: <AddressReport role="away" result={away} {...fixHandlers} />,
     },
     agent && {
       title: t('agent.name'),
       hasPassed: agent.status === 'ok',
-      report: <AgentReport result={agent} {...fixes} />,
+      report: <AgentReport result={agent} {...fixHandlers} />,
     },
   ].filter(section => section !== null);
   // Failures come first, since only one section fits on a phone's screen.

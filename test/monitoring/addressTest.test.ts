@@ -1,11 +1,11 @@
 import { createHeadlessDevice } from 'dev/device/headlessDevice';
 import { ADMIN_KEY, AGENT_TOKEN, VIEWER_KEY } from 'dev/nas';
-import { testAddress, testAgent } from 'src/monitoring/connectionTest';
+import { testAddress, testAgent } from 'src/monitoring/addressTest';
 import { parseAddress } from 'src/utils/address';
 
 import { CREDENTIALS } from '../support/serverDraft';
 import { startTestNas } from '../support/standIn';
-import { createTestNetwork, runWithTimers, toRemoteUrl } from './support/testNetwork';
+import { createTestNetwork, runWithTimers, buildRemoteUrl } from './support/testNetwork';
 
 let nas;
 let device;
@@ -36,11 +36,11 @@ describe('scheme', () => {
   });
 
   test('an address that is not local does not', async () => {
-    await runTest(toRemoteUrl(nas.httpUrl));
+    await runTest(buildRemoteUrl(nas.httpUrl));
     expect(listSchemes()).toEqual(['https:']);
   });
 
-  test('a pinned address that is silent does not', async () => {
+  test('a pinned address that times out does not', async () => {
     nas.setScenario('hanging');
     await runTest(nas.httpsUrl, { allowSelfSigned: true, pinnedAddresses: [getPinnedAddress()] });
     expect(listSchemes()).toEqual(['https:']);

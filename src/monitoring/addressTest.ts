@@ -42,21 +42,21 @@ export interface AgentTestResult {
 }
 
 /** With the toggle on, a new address that has no pin yet takes the certificate that it presents. */
-async function attemptWithPin<Result>(
+async function probeWithPin<Result>(
   { allowSelfSigned, pinnedAddresses, savedUrls = [] }: AddressTestInput,
   baseUrl: string,
-  attempt: (address: Address) => Promise<Result>,
+  probeAddress: (address: Address) => Promise<Result>,
   getFingerprint: (result: Result) => string | undefined,
 ): Promise<Result> {
   const pinned = pinnedAddresses.find(each => each.baseUrl === baseUrl && each.pin);
   const pin = allowSelfSigned && pinned ? pinned.pin : null;
-  const result = await attempt({ baseUrl, pin });
+  const result = await probeAddress({ baseUrl, pin });
   const fingerprint = getFingerprint(result);
   const isFirstUse = allowSelfSigned && !pin && !savedUrls.includes(baseUrl);
-  return isFirstUse && fingerprint ? attempt({ baseUrl, pin: fingerprint }) : result;
+  return isFirstUse && fingerprint ? probeAddress({ baseUrl, pin: fingerprint }) : result;
 }
 
-function hasMetNoCertificate(problem: Problem): boolean {
+function isTlsUnavailable(problem: Problem): boolean {
   return problem.cause === 'tls_handshake' || isConnectionFailure(problem);
 }
 
@@ -80,14 +80,14 @@ export async function resolveAddress(
     }
   }
 
-  const result = await attemptWithPin(
+  const result = await probeWithPin(
     input,
     baseUrl,
     probeAddress,
     each => each.problem?.fingerprint,
   );
-  // A pinned address is known to serve https, so its silence is no reason to try plain http.
-  if (fallbackUrl && result.problem && !result.address.pin && hasMetNoCertificate(result.problem)) {
+  // A pinned address is known to serve https, so it never falls back to plain http.
+  if (fallbackUrl && result.problem && !result.address.pin && isTlsUnavailable(result.problem)) {
     return resolveAddress(device, { ...input, candidates: [fallbackUrl] }, options);
   }
   return result;
@@ -104,7 +104,7 @@ export async function testAddress(
     return { address, reading: null, problem };
   }
   try {
-    const reading = await api.read(
+    const reading = await api.readRecords(
       { scope: 'routine', cache: EMPTY_CACHE, linkHost: null },
       options,
     );
@@ -128,9 +128,9 @@ export async function testAgent(
     return { address, ...(await identifyAgent(client, hostname)) };
   }
 
-  const result = await attemptWithPin(input, baseUrl, probeAgent, each => each.fingerprint);
-  const isSilent = result.status === 'unreachable' || result.status === 'certificate';
-  if (fallbackUrl && isSilent && !result.fingerprint && !result.address.pin) {
+  const result = await probeWithPin(input, baseUrl, probeAgent, each => each.fingerprint);
+  const hasConnectionFailed = result.status === 'unreachable' || result.status === 'certificate';
+  if (fallbackUrl && hasConnectionFailed && !result.fingerprint && !result.address.pin) {
     return testAgent(device, { ...input, candidates: [fallbackUrl] }, hostname, options);
   }
   return result;

@@ -35,8 +35,8 @@ function replaceRoots(data: Data): void {
   }
 }
 
-/** Breaks `data` after execution, since the schema would reject these values from a resolver. */
-export function breakData({ flags }: Runtime, data: Data): void {
+/** Corrupts `data` after execution, since the schema would reject these values from a resolver. */
+export function corruptData({ flags }: Runtime, data: Data): void {
   if (flags.has('unknown-enums')) {
     replaceEnums(data);
   }
