@@ -93,6 +93,22 @@ test.each([
   expect(watched.getAlerts()).toEqual([]);
 });
 
+test.each([
+  ['boot device', { boot: null }],
+  ['device at all', { parities: [], disks: [], caches: [], boot: null }],
+])('a reply with no %s raises no alert', async (_name, lists) => {
+  watched.editReplies(data => Object.assign(data.array ?? {}, lists));
+  const { disks } = await watched.runCheck();
+  expect([findByName(disks, 'flash').status, watched.getAlerts()]).toEqual(['unknown', []]);
+});
+
+test('an invalid boot record does not hide a missing data disk', async () => {
+  watched.nas.setScenario('vanished-disk');
+  watched.editReplies(data => Object.assign(data.array.boot, { name: null }));
+  const { disks } = await watched.runCheck();
+  expect(findByName(disks, 'disk3').status).toBe('missing');
+});
+
 describe('hostile text', () => {
   beforeEach(() => watched.nas.setScenario('hostile-text'));
 

@@ -84,9 +84,18 @@ function convertDisk(reply: DiskReply, role: Disk['role'], previous: Disk | unde
   };
 }
 
-function markUnlisted(disk: Disk, hasUnparsedRecord: boolean): Disk {
-  // An unparsed record may be this disk, so its absence proves nothing.
-  const isMissing = disk.status === 'missing' || !hasUnparsedRecord;
+/** Whether a disk of `role` that `lists` lacks is really gone. */
+function provesAbsence({ parities, disks, caches, boot }: DiskLists, role: Disk['role']): boolean {
+  // The API lists the boot slot even without a device, so a null `boot` is a failed field.
+  if (role === 'boot' || [parities, disks, caches, boot].flat().length === 0) {
+    return false;
+  }
+  // An unparsed record may be this disk.
+  return !{ parity: parities, data: disks, cache: caches }[role].includes(null);
+}
+
+function markUnlisted(disk: Disk, isAbsenceProven: boolean): Disk {
+  const isMissing = disk.status === 'missing' || isAbsenceProven;
   return {
     ...disk,
     usedB: null,
@@ -128,9 +137,6 @@ export function convertDisks(lists: DiskLists, previousDisks: Disk[]): Disk[] {
   if (unlisted.length === 0) {
     return listed;
   }
-  const { parities, disks, caches, boot } = lists;
-  const hasUnparsedRecord = [...parities, ...disks, ...caches, ...boot].includes(null);
-  return [...listed, ...unlisted.map(disk => markUnlisted(disk, hasUnparsedRecord))].sort(
-    compareSlots,
-  );
+  const unlistedDisks = unlisted.map(disk => markUnlisted(disk, provesAbsence(lists, disk.role)));
+  return [...listed, ...unlistedDisks].sort(compareSlots);
 }
