@@ -5,7 +5,7 @@ import {
 } from 'src/networking/agent/agentClient';
 import { getSlice, setContainerUsage, updateCache } from 'src/store/slices';
 import type { AgentStatus, VmResources } from 'src/types/agentRecords';
-import type { CounterReading, Vm } from 'src/types/records';
+import type { CounterReading, Disk, Vm } from 'src/types/records';
 import { isHttpsUrl, isLocalUrl } from 'src/utils/hosts';
 import { SECOND_MS } from 'src/utils/time';
 
@@ -46,6 +46,14 @@ export async function connectToAgent(
     return { status: 'unreachable', cpuTempC: null, client: null };
   }
   const options = { signal: foregroundAbort.signal, timeoutMs: AGENT_TIMEOUT_MS };
+  // The API's answer says nothing about another host, so the token waits until an agent answers there.
+  const isOtherHost = new URL(address.baseUrl).hostname !== new URL(slice.server.baseUrl).hostname;
+  if (connection.agentToken && isOtherHost && !isHttpsUrl(address.baseUrl)) {
+    const anonymousClient = createAgentClient(services.device, address, null, options);
+    if (!(await anonymousClient.readHealth().catch(() => null))) {
+      return { status: 'unreachable', cpuTempC: null, client: null };
+    }
+  }
   const client = createAgentClient(services.device, address, connection.agentToken, options);
   const { status, cpuTempC } = await identifyAgent(client, slice.cache.system?.hostname ?? null);
   return { status, cpuTempC, client: status === 'ok' ? client : null };
@@ -63,6 +71,14 @@ function matchVms(vms: Vm[], replies: Awaited<ReturnType<AgentClient['readVms']>
       replies.find(each => each.uuidDigits === uuidDigits) ??
       replies.find(each => each.resources.name === name);
     return reply ? { ...reply.resources, name } : [];
+  });
+}
+
+function matchDisks(disks: Disk[], replies: Awaited<ReturnType<AgentClient['readDisks']>>) {
+  return disks.flatMap(({ id, name }) => {
+    const reply =
+      replies.find(each => each.diskId === id) ?? replies.find(each => each.name === name);
+    return reply ? { ...reply, diskId: id } : [];
   });
 }
 
@@ -87,7 +103,7 @@ export async function refreshAgent(services: Services, serverId: string, topics:
     }
     return readItems ? readItems().catch(() => []) : [];
   }
-  const [disks, vms, network, usage] = await Promise.all([
+  const [diskReplies, vms, network, usage] = await Promise.all([
     readTopic('disks', client?.readDisks),
     readTopic('vms', client?.readVms),
     capabilities.networkCounters ? undefined : readTopic('network', client?.readNetworkCounters),
@@ -98,6 +114,8 @@ export async function refreshAgent(services: Services, serverId: string, topics:
   }
 
   const nowMs = device.clock.getElapsedMs();
+  const disks =
+    diskReplies && matchDisks(getSlice(store, serverId)?.cache.disks ?? [], diskReplies);
   if (disks) {
     session.diskRate = advanceRate(
       session.diskRate,

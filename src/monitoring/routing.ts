@@ -43,7 +43,7 @@ function convertError(route: Route, error: unknown): RoutedResult {
 async function readOverNewConnection(
   { device, server, request, options }: RoutedRead,
   route: Route,
-  probeTimeoutMs?: number,
+  timeoutMs?: number,
 ): Promise<RoutedResult> {
   const address = (route === 'away' && server.away) || server;
   try {
@@ -52,9 +52,9 @@ async function readOverNewConnection(
       throw new ProblemError({ kind: 'bad_key', cause: 'key_missing' });
     }
     const endpoint = buildEndpoint(address, proxyHeaders);
-    const probeOptions = { ...options, timeoutMs: probeTimeoutMs };
-    const api = await connectToUnraid(device, endpoint, apiKey, probeOptions);
-    const reading = await api.readRecords(request, options);
+    const requestOptions = { ...options, timeoutMs };
+    const api = await connectToUnraid(device, endpoint, apiKey, requestOptions);
+    const reading = await api.readRecords(request, requestOptions);
     const homeTriedAtMs = device.clock.getElapsedMs();
     const connection = { api, route, agentToken, homeTriedAtMs };
     return { route, connection, reading, problem: null };

@@ -113,3 +113,18 @@ describe('logs', () => {
     expect(await readLogs(await connectTestApp({ apiVersion: '4.25' }), 'plex')).toBeNull();
   });
 });
+
+test('a plain http agent on another host gets no token until it has answered without one', async () => {
+  const getDraft = nas => ({ agent: { baseUrl: buildRemoteUrl(nas.httpUrl), pin: null } });
+  const app = await connectTestApp({ ...WITH_AGENT, getDraft });
+  await pollAgent(app);
+  expect(app.cache.agent.status).toBe('unreachable');
+  expect(JSON.stringify(app.nas.traffic)).not.toContain(AGENT_TOKEN);
+});
+
+test('an agent disk with another id is matched by its slot', async () => {
+  const app = await connectTestApp(WITH_AGENT);
+  findByName(app.nas.state.disks, 'disk1').serial = 'OTHER';
+  await pollAgent(app);
+  expect(findByName(app.cache.smart, 'disk1').status).toBe('passed');
+});

@@ -20,6 +20,7 @@ import {
   agentVmsSchema,
 } from './agentReplies';
 
+const healthSchema = v.object({ status: v.literal('ok') });
 const logsSchema = v.object({ logs: v.string() });
 
 function classifyFailure(status: number): Problem['kind'] {
@@ -50,7 +51,8 @@ export function createAgentClient(
   }
 
   return {
-    // Not `/health`, which answers a wrong token too.
+    /** Needs no token, and so proves nothing about one. */
+    readHealth: () => readPath('/health', healthSchema),
     readSystem: () => readPath('/system', agentSystemSchema),
     readDisks: () => readPath('/disks', agentDisksSchema),
     readNetworkCounters: () => readPath('/network', agentNetworkSchema),

@@ -109,6 +109,7 @@ const diskReplySchema = v.object({
   // Empty slots have no id and no device.
   id: requiredText,
   device: requiredText,
+  name: optionalText,
   role: v.pipe(
     optionalText,
     v.check(role => role !== 'docker_vdisk' && role !== 'log'),
@@ -158,7 +159,7 @@ function convertDisk(reply: DiskReply) {
     inBytes: reply.read_bytes,
     outBytes: reply.write_bytes,
   };
-  return { diskId: reply.id, counters, smart: convertSmart(reply) };
+  return { diskId: reply.id, name: reply.name, counters, smart: convertSmart(reply) };
 }
 
 export const agentDisksSchema = listOfValid(v.pipe(diskReplySchema, v.transform(convertDisk)));
