@@ -26,6 +26,7 @@ export interface Session {
   lastNetworkRead: { endedAtMs: number; durationMs: number; isBaseline: boolean } | null;
   /** The latest notification that summarized several non-critical alerts. */
   lastSummary: { alerts: [Alert, ...Alert[]]; postedAtMs: number } | null;
+  serviceAlertPostedAtMs: number;
   queueTail: Promise<unknown>;
 }
 
@@ -41,6 +42,7 @@ export function getSession({ sessions }: SessionOwner, serverId: string): Sessio
     diskRate: EMPTY_RATE_STATE,
     lastNetworkRead: null,
     lastSummary: null,
+    serviceAlertPostedAtMs: -Infinity,
     queueTail: Promise.resolve(),
   };
   sessions.set(serverId, session);

@@ -80,12 +80,15 @@ export interface TrackedState<State extends string> {
   expectedChange?: ExpectedChange;
   /** The latest state seen during a crash loop, and since when. */
   crashLoop?: { state: string; changedAt: number };
+  /** Since when the server has not listed the target. */
+  unlistedAt?: number;
 }
 
 const trackedStateEntries = {
   name: v.string(),
   expectedChange: v.optional(expectedChangeSchema),
   crashLoop: v.optional(v.object({ state: v.string(), changedAt: v.number() })),
+  unlistedAt: v.optional(v.number()),
 };
 
 const alertStateSchema = v.object({
@@ -94,6 +97,10 @@ const alertStateSchema = v.object({
   containers: v.array(v.object({ ...trackedStateEntries, state: containerStateSchema })),
   vms: v.array(v.object({ ...trackedStateEntries, state: vmStateSchema })),
   runningServices: v.array(v.picklist(['array', 'docker', 'vms'])),
+  /** Services that stopped with the array, and should return when it starts. */
+  awaitedServices: v.optional(
+    v.array(v.object({ name: v.picklist(['docker', 'vms']), arrayStartedAt: nullableNumber })),
+  ),
   /** An array start or stop that the user sent from this app. */
   expectedArrayChange: v.nullable(
     v.object({

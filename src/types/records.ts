@@ -112,6 +112,8 @@ export const containerSchema = v.object({
   state: containerStateSchema,
   /** Of the last run, while exited or restarting. */
   exitCode: nullableNumber,
+  /** Present while the container has run for less than 5 minutes. */
+  isRecentlyStarted: v.optional(v.literal(true)),
   autoStart: v.nullable(v.boolean()),
   isUpdateAvailable: v.nullable(v.boolean()),
   webUiUrl: nullableString,

@@ -117,3 +117,61 @@ describe('a service that goes off', () => {
     expect(app.describeAlerts()).toEqual(['warning docker_off docker', 'warning exited plex']);
   });
 });
+
+test('a container that is unlisted for one read and returns crashed alerts', async () => {
+  const app = await connectTestApp();
+  const container = app.nas.state.containers.shift();
+  await app.pollServer();
+  app.nas.state.containers.unshift({ ...container, id: 'a'.repeat(64), state: 'restarting' });
+  await app.pollServer();
+  expect(app.describeAlerts()).toEqual([`warning restarting ${container.name}`]);
+});
+
+test('distant checks that find a looping container just started report no recovery', async () => {
+  const app = await connectTestApp();
+  for (const state of ['restarting', 'running', 'running', 'restarting']) {
+    app.device.clock.advance(15 * MINUTE_MS);
+    const stateChangedAt = Date.now() + app.nas.state.clockOffsetMs;
+    Object.assign(app.getContainer('radarr'), { state, stateChangedAt });
+    await app.pollServer();
+  }
+  expect(app.describeAlerts()).toEqual(['warning restarting radarr']);
+});
+
+describe('an array stop that is seen in stages', () => {
+  const listEventTypes = app => app.alerts.map(alert => alert.event.type).sort();
+
+  async function stopArrayInStages() {
+    const app = await connectTestApp();
+    for (const scenario of ['vms-off', 'docker-off', 'array-stopped']) {
+      app.nas.setScenario(scenario);
+      await app.pollServer();
+    }
+    return app;
+  }
+
+  test('leaves one warning', async () => {
+    expect(listEventTypes(await stopArrayInStages())).toEqual(['array_stopped']);
+  });
+
+  test('makes one sound', async () => {
+    const { delivered } = await stopArrayInStages();
+    expect(delivered.map(notification => notification.silent)).toEqual([false, true, true]);
+  });
+
+  test.each([
+    [9, ['array_stopped']],
+    [10, ['array_stopped', 'docker_off']],
+  ])(
+    'with Docker still off %d minutes after the next start gives %j',
+    async (minutes, expected) => {
+      const app = await stopArrayInStages();
+      app.nas.setScenario('array-stopped', false);
+      app.nas.setScenario('vms-off', false);
+      await app.pollServer();
+      app.device.clock.advance(minutes * MINUTE_MS);
+      await app.pollServer(2);
+      expect(listEventTypes(app).filter(type => type !== 'vm_changed')).toEqual(expected);
+    },
+  );
+});

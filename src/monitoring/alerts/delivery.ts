@@ -10,6 +10,7 @@ import { MINUTE_MS } from 'src/utils/time';
 import type { Services } from '../services';
 import { getSession } from '../session';
 import { isQuietTime } from './quietHours';
+import { ARRAY_STOP_DURATION_MS } from './rules/serviceOff';
 
 const MIN_ALERTS_FOR_SUMMARY = 3;
 const MAX_TITLES_IN_SUMMARY = 5;
@@ -69,7 +70,15 @@ async function postBatch(services: Services, localizer: Localizer, batch: Batch)
     batch.every(alert => alert.severity === 'info');
   const alerts: Batch = extendsSummary ? [...lastSummary.alerts, ...batch] : batch;
   const isQuiet = severity !== 'critical' && isQuietTime(store.getState().settings, clock.now());
-  await notifier.schedule(buildNotification(localizer, server, alerts), isQuiet || extendsSummary);
+  const isServiceAlert = batch.every(alert => alert.kind === 'service_off');
+  // The stages of one array stop make one sound.
+  const isLaterStage =
+    isServiceAlert && nowMs - session.serviceAlertPostedAtMs < ARRAY_STOP_DURATION_MS;
+  const isSilent = isQuiet || extendsSummary || isLaterStage;
+  await notifier.schedule(buildNotification(localizer, server, alerts), isSilent);
+  if (isServiceAlert) {
+    session.serviceAlertPostedAtMs = nowMs;
+  }
 
   const alertIds = batch.map(alert => alert.id);
   markAlerts(store, serverId, alertIds, 'notified');

@@ -44,6 +44,7 @@ export function evaluateAlerts(
     now,
     state: { ...alertLog.state },
     counters: { ...alertCounters },
+    feed: alertLog.alerts,
     drafts: [],
   };
   evaluateReachability(evaluation, result, source);
@@ -59,7 +60,7 @@ export function evaluateAlerts(
     ...defaults,
     ...draft,
   }));
-  const alerts = insertAlerts(alertLog.alerts, newAlerts);
+  const alerts = insertAlerts(evaluation.feed, newAlerts);
   return {
     alertLog: reuseIfEqual(alertLog, { alerts, state: evaluation.state }),
     alertCounters: reuseIfEqual(alertCounters, evaluation.counters),

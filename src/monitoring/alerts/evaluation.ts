@@ -16,6 +16,8 @@ export interface Evaluation {
   readonly now: number;
   state: AlertState;
   counters: AlertCounters;
+  /** The alerts of earlier checks. */
+  feed: Alert[];
   drafts: AlertDraft[];
 }
 

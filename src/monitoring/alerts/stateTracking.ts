@@ -11,6 +11,7 @@ interface StatefulRecord {
   id: string;
   name: string;
   state: string;
+  isRecentlyStarted?: boolean;
 }
 
 interface Step<State extends string> {
@@ -21,7 +22,7 @@ interface Step<State extends string> {
 
 function advanceTrackedState<Item extends StatefulRecord>(
   tracked: TrackedState<Item['state']>,
-  { id, name, state }: Item,
+  { id, name, state, isRecentlyStarted }: Item,
   now: number,
 ): Step<Item['state']> {
   const { expectedChange, crashLoop } = tracked;
@@ -48,7 +49,8 @@ function advanceTrackedState<Item extends StatefulRecord>(
   }
   if (previousState === 'restarting') {
     const changedAt = crashLoop?.state === state ? crashLoop.changedAt : now;
-    if (!hasElapsed(CRASH_LOOP_SETTLE_MS, changedAt, now)) {
+    // Two distant checks can both find a looping container in one of its short runs.
+    if (isRecentlyStarted || !hasElapsed(CRASH_LOOP_SETTLE_MS, changedAt, now)) {
       return { tracked: { name, state: previousState, crashLoop: { state, changedAt } } };
     }
   }
@@ -69,7 +71,8 @@ export function trackStates<Item extends StatefulRecord>(
     const tracked = unmatchedByName.get(record.name);
     unmatchedByName.delete(record.name);
     if (tracked) {
-      const step = advanceTrackedState(tracked, record, now);
+      const listed = tracked.unlistedAt ? { ...tracked, unlistedAt: undefined } : tracked;
+      const step = advanceTrackedState(listed, record, now);
       trackedStates.push(step.tracked);
       if (step.changedFrom) {
         changes.push({ record, previousState: step.changedFrom });
@@ -81,8 +84,9 @@ export function trackStates<Item extends StatefulRecord>(
 
   // An update removes the container for a moment before it creates the new one.
   for (const tracked of unmatchedByName.values()) {
-    if (tracked.expectedChange && !hasElapsed(DAY_MS, tracked.expectedChange.sentAt, now)) {
-      trackedStates.push(tracked);
+    const { unlistedAt = now } = tracked;
+    if (!hasElapsed(DAY_MS, unlistedAt, now)) {
+      trackedStates.push({ ...tracked, unlistedAt });
     }
   }
   return { trackedStates, changes };

@@ -1,5 +1,4 @@
-import type { AlertState } from 'src/types/alerts';
-import type { PartState } from 'src/types/cache';
+import type { Alert } from 'src/types/alerts';
 import type { Reading } from 'src/types/reading';
 import { isArrayStarted } from 'src/utils/health';
 import { hasElapsed, HOUR_MS, MINUTE_MS } from 'src/utils/time';
@@ -11,32 +10,89 @@ const AUTOSTART_PERIOD_MS = 10 * MINUTE_MS;
 /** An array action that has had no effect after this long never reached the server. */
 const ARRAY_ACTION_EXPIRY_MS = HOUR_MS;
 
-type Service = AlertState['runningServices'][number];
+/** Unraid stops the VM service, then Docker, then the array. */
+export const ARRAY_STOP_DURATION_MS = 3 * MINUTE_MS;
+
+const DEPENDENT_SERVICES = [
+  { name: 'docker', part: 'containers', ruleSwitch: 'containerChange' },
+  { name: 'vms', part: 'vms', ruleSwitch: 'vmChange' },
+] as const;
 
 const EVENT_TYPES = { array: 'array_stopped', docker: 'docker_off', vms: 'vms_off' } as const;
 
-function isServiceRunning(partState: PartState | undefined): boolean | null {
-  return partState === 'ok' || partState === 'off' ? partState === 'ok' : null;
+type ServiceName = keyof typeof EVENT_TYPES;
+type DependentService = (typeof DEPENDENT_SERVICES)[number];
+
+function reportServiceOff({ drafts }: Evaluation, name: ServiceName): void {
+  drafts.push({
+    kind: 'service_off',
+    severity: 'warning',
+    targetId: name,
+    event: { type: EVENT_TYPES[name] },
+  });
 }
 
-/** Fires on the change from running to off, so never for a service that was not seen running. */
-function observeService(
-  { state, drafts }: Evaluation,
-  service: Service,
-  isRunning: boolean | null,
-  isEnabled: boolean,
-): void {
-  const wasRunning = state.runningServices.includes(service);
-  if (isRunning === true && !wasRunning) {
-    state.runningServices = [...state.runningServices, service];
+/** Returns whether the service has gone from running to off. One never seen running has not. */
+function trackService({ state }: Evaluation, name: ServiceName, isRunning: boolean): boolean {
+  const wasRunning = state.runningServices.includes(name);
+  if (isRunning !== wasRunning) {
+    const others = state.runningServices.filter(each => each !== name);
+    state.runningServices = isRunning ? [...others, name] : others;
   }
-  if (isRunning === false && wasRunning) {
-    state.runningServices = state.runningServices.filter(each => each !== service);
-    if (isEnabled && state.expectedArrayChange?.verb !== 'stop') {
-      const event = { type: EVENT_TYPES[service] };
-      drafts.push({ kind: 'service_off', severity: 'warning', targetId: service, event });
+  return wasRunning && !isRunning;
+}
+
+/** A null `arrayStartedAt` waits for the array first. Undefined stops waiting for the service. */
+function setAwaitedService(
+  { state }: Evaluation,
+  name: DependentService['name'],
+  arrayStartedAt: number | null | undefined,
+): void {
+  const others = (state.awaitedServices ?? []).filter(each => each.name !== name);
+  state.awaitedServices =
+    arrayStartedAt === undefined ? others : [...others, { name, arrayStartedAt }];
+}
+
+/** Whether `alert` may be an earlier stage of an array stop that is under way at `now`. */
+function isRecentServiceAlert(alert: Alert, now: number): boolean {
+  return alert.kind === 'service_off' && !hasElapsed(ARRAY_STOP_DURATION_MS, alert.createdAt, now);
+}
+
+/** The array's warning replaces those that its earlier stages raised. */
+function reportArrayStop(evaluation: Evaluation): void {
+  const stageAlerts = evaluation.feed.filter(
+    alert => alert.targetId !== 'array' && isRecentServiceAlert(alert, evaluation.now),
+  );
+  evaluation.feed = evaluation.feed.filter(alert => !stageAlerts.includes(alert));
+  for (const { name } of DEPENDENT_SERVICES) {
+    if (stageAlerts.some(alert => alert.targetId === name)) {
+      setAwaitedService(evaluation, name, null);
     }
   }
+  reportServiceOff(evaluation, 'array');
+}
+
+/** Returns whether the service has gone off by itself, or has not returned with the array. */
+function detectServiceFailure(
+  evaluation: Evaluation,
+  name: DependentService['name'],
+  isRunning: boolean,
+  isArrayDown: boolean,
+): boolean {
+  const { state, now } = evaluation;
+  const hasGoneOff = trackService(evaluation, name, isRunning);
+  const awaited = state.awaitedServices?.find(each => each.name === name);
+  if (!isRunning && isArrayDown && (hasGoneOff || awaited)) {
+    setAwaitedService(evaluation, name, null);
+    return false;
+  }
+  if (!awaited) {
+    return hasGoneOff;
+  }
+  const arrayStartedAt = awaited.arrayStartedAt ?? now;
+  const isOverdue = !isRunning && hasElapsed(AUTOSTART_PERIOD_MS, arrayStartedAt, now);
+  setAwaitedService(evaluation, name, isRunning || isOverdue ? undefined : arrayStartedAt);
+  return isOverdue;
 }
 
 function advanceExpectedArrayChange({ state, now }: Evaluation, isStarted: boolean): void {
@@ -72,24 +128,23 @@ export function endAutostartPeriod({ state, now }: Evaluation): void {
 }
 
 export function evaluateServices(evaluation: Evaluation, { array, partStates }: Reading): void {
-  const { containerChange, vmChange } = evaluation.rule;
   const isStarted = array && array.state !== 'unknown' ? isArrayStarted(array) : null;
-  // A stopped array takes Docker and the VMs with it, which is one warning and not three.
-  const isIndependentOfArray = isStarted !== false;
+  const isUserStop = evaluation.state.expectedArrayChange?.verb === 'stop';
+  if (isStarted !== null && trackService(evaluation, 'array', isStarted) && !isUserStop) {
+    reportArrayStop(evaluation);
+  }
 
-  observeService(evaluation, 'array', isStarted, true);
-  observeService(
-    evaluation,
-    'docker',
-    isServiceRunning(partStates.containers),
-    containerChange && isIndependentOfArray,
-  );
-  observeService(
-    evaluation,
-    'vms',
-    isServiceRunning(partStates.vms),
-    vmChange && isIndependentOfArray,
-  );
+  const isArrayDown = isStarted === false || isUserStop;
+  for (const { name, part, ruleSwitch } of DEPENDENT_SERVICES) {
+    const partState = partStates[part];
+    if (partState !== 'ok' && partState !== 'off') {
+      continue;
+    }
+    const hasFailed = detectServiceFailure(evaluation, name, partState === 'ok', isArrayDown);
+    if (hasFailed && evaluation.rule[ruleSwitch]) {
+      reportServiceOff(evaluation, name);
+    }
+  }
   if (isStarted !== null) {
     advanceExpectedArrayChange(evaluation, isStarted);
   }

@@ -49,6 +49,7 @@ type Links = Pick<Container, 'webUiUrl' | 'ports'>;
 
 const CONTAINER_STATES = { RUNNING: 'running', PAUSED: 'paused', EXITED: 'exited' } as const;
 const EXIT_CODE = /^(?:Exited|Restarting) \((\d{1,3})\)/;
+const RECENT_START = /^Up (Less than a second|\d+ second|About a minute|[2-4] minutes)/;
 const UNREAD_LINKS: Links = { webUiUrl: null, ports: null };
 
 /** The enum says EXITED for restarting and created containers, and below API 4.30 for paused ones. */
@@ -97,7 +98,13 @@ export function convertContainers(
     const exitCodeText = EXIT_CODE.exec(reply.status ?? '')?.[1];
     const exitCode = exitCodeText === undefined ? null : Number(exitCodeText);
     const hasStateOnly = reply.id === undefined && reply.ports === undefined;
-    if (hasStateOnly && previous?.state === state && previous.exitCode === exitCode) {
+    const isRecentlyStarted = RECENT_START.test(reply.status ?? '') || undefined;
+    if (
+      hasStateOnly &&
+      previous?.state === state &&
+      previous.exitCode === exitCode &&
+      previous.isRecentlyStarted === isRecentlyStarted
+    ) {
       return previous;
     }
     const cachedLinks = previous?.id === id && previous.state === state ? previous : UNREAD_LINKS;
@@ -108,6 +115,7 @@ export function convertContainers(
       image: inventory?.image ?? null,
       state,
       exitCode,
+      ...(isRecentlyStarted && { isRecentlyStarted }),
       autoStart: inventory?.autoStart ?? null,
       isUpdateAvailable: inventory?.isUpdateAvailable ?? null,
       webUiUrl: links.webUiUrl,
