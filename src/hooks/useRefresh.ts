@@ -21,12 +21,12 @@ export function useRefresh() {
     },
   });
 
-  function refresh() {
+  function refreshServer() {
     // Checks are queued, so each repeated press would add a full timeout.
     if (!isPending) {
       mutate();
     }
   }
 
-  return { refresh, isRefreshing: isPending };
+  return { refreshServer, isRefreshing: isPending };
 }

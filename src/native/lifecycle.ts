@@ -2,15 +2,15 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Lifecycle, LifecycleState } from 'src/types/device';
 
-function toLifecycleState(status: AppStateStatus): LifecycleState {
+function convertAppState(status: AppStateStatus): LifecycleState {
   return status === 'active' || status === 'background' ? status : 'inactive';
 }
 
 export const lifecycle: Lifecycle = {
-  getState: () => toLifecycleState(AppState.currentState),
+  getState: () => convertAppState(AppState.currentState),
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', status =>
-      listener(toLifecycleState(status)),
+      listener(convertAppState(status)),
     );
     return () => subscription.remove();
   },

@@ -6,7 +6,7 @@ const KOTLIN_TYPES = { double: 'Double', boolean: 'Boolean' };
 
 const removeWhitespace = text => text.replace(/\s/g, '');
 
-function toKotlinSignature([, returnType, name, parameterList]) {
+function buildKotlinSignature([, returnType, name, parameterList]) {
   const parameters = [...parameterList.matchAll(/(\w+) (\w+)/g)].map(
     ([, type, parameter]) => `${parameter}: ${KOTLIN_TYPES[type] ?? type}`,
   );
@@ -14,7 +14,7 @@ function toKotlinSignature([, returnType, name, parameterList]) {
   return `override fun ${name}(${parameters.join(', ')})${suffix}`;
 }
 
-function toSelector([, declaration]) {
+function buildSelector([, declaration]) {
   return declaration.match(/\w+:(?=\()/g)?.join('') ?? declaration.trim();
 }
 
@@ -27,7 +27,7 @@ beforeAll(() => {
 test('the Kotlin module overrides every generated method with the same types', () => {
   const kotlin = removeWhitespace(readText(`${KOTLIN_DIRECTORY}/BelfryModule.kt`));
   const javaMethods = generated.javaSpec.matchAll(/public abstract (\w+) (\w+)\((.*)\);/g);
-  const signatures = [...javaMethods].map(toKotlinSignature);
+  const signatures = [...javaMethods].map(buildKotlinSignature);
 
   const missing = signatures.filter(
     signature => !kotlin.replaceAll(',)', ')').includes(removeWhitespace(signature)),
@@ -41,7 +41,7 @@ test('the Objective-C++ module implements every generated selector', () => {
   const expected = generated.objectiveCSpec.match(/(?<=@selector\()[\w:]+/g);
   const methods = readText('ios/Belfry/BelfryModule.mm').matchAll(/^- \([^)]+\)([^{]+)\{/gm);
 
-  expect([...methods].map(toSelector)).toEqual(expect.arrayContaining(expected));
+  expect([...methods].map(buildSelector)).toEqual(expect.arrayContaining(expected));
 });
 
 test('both modules call the generated event emitter', () => {

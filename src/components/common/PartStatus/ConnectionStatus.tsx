@@ -65,7 +65,7 @@ export function ConnectionStatus({ part, problem }: { part: PartName; problem: P
   const { t } = useLocalizer();
   const navigation = useAppNavigation();
   const serverId = useActiveServerId();
-  const { refresh, isRefreshing } = useRefresh();
+  const { refreshServer, isRefreshing } = useRefresh();
   const dataAge = useDataAge(part);
   const cause = describeProblem(t, problem);
 
@@ -74,7 +74,10 @@ export function ConnectionStatus({ part, problem }: { part: PartName; problem: P
   }
 
   const actions = [
-    { label: isRefreshing ? t('serverStatus.connecting') : t('common.retry'), onPress: refresh },
+    {
+      label: isRefreshing ? t('serverStatus.connecting') : t('common.retry'),
+      onPress: refreshServer,
+    },
     {
       label: t('serverForm.test'),
       onPress: () => navigation.navigate('ServerForm', { serverId, intent: 'test' }),

@@ -19,13 +19,13 @@ export function useHasRecords(part: PartName): boolean {
 
 function PartError({ part, isForbidden }: { part: PartName; isForbidden: boolean }) {
   const { t } = useTranslation();
-  const { refresh } = useRefresh();
+  const { refreshServer } = useRefresh();
   const dataAge = useDataAge(part);
   const title = isForbidden ? t('parts.forbidden') : t('parts.failed');
   const hint = isForbidden
     ? t('parts.needsRight', { right: READ_RIGHTS[part] })
     : t('parts.failedHint');
-  const actions = [{ label: t('common.retry'), onPress: refresh }];
+  const actions = [{ label: t('common.retry'), onPress: refreshServer }];
   return dataAge ? (
     <Banner tone="red" message={isForbidden ? hint : title} detail={dataAge} actions={actions} />
   ) : (

@@ -18,13 +18,13 @@ interface ScrollPageProps extends ScrollViewProps {
 
 export function useRefreshControl() {
   const { RefreshControl } = useDevice().views;
-  const { refresh, isRefreshing } = useRefresh();
+  const { refreshServer, isRefreshing } = useRefresh();
   const theme = useTheme();
   const color = theme.tones.green.ink;
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshServer}
       tintColor={color}
       colors={[color]}
       progressBackgroundColor={theme.raised}

@@ -10,7 +10,7 @@ export function ForgetDiskButton({ name }: { name: string }) {
   const { t } = useTranslation();
   const { store } = useServices();
   const serverId = useActiveServerId();
-  const { refresh } = useRefresh();
+  const { refreshServer } = useRefresh();
   const requestConfirmation = useConfirm();
 
   async function handlePress() {
@@ -22,7 +22,7 @@ export function ForgetDiskButton({ name }: { name: string }) {
     };
     if (await requestConfirmation(confirmation)) {
       forgetDisk(store, serverId, name);
-      refresh();
+      refreshServer();
     }
   }
 
