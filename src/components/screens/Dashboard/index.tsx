@@ -20,7 +20,7 @@ import { SIZES } from 'src/theme';
 import { SystemFacts } from './components/SystemFacts';
 import { Tiles } from './components/Tiles';
 import { TrafficChart } from './components/TrafficChart';
-import { buildArrayHero, buildSystemFacts, describeHero } from './viewModel';
+import { buildArrayHero, describeHero } from './viewModel';
 
 const WIDE_PAGE_WIDTH = 1280;
 
