@@ -57,3 +57,9 @@ test('rotation keeps what was typed in the server form', async ({ page, ui }) =>
   await page.setViewportSize(NARROW);
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Cellar');
 });
+
+test('on a phone in landscape the rail shows every tab and Settings', async ({ page, ui }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('tab').last()).toBeInViewport({ ratio: 1 });
+  await expect(ui.getButton('Settings')).toBeInViewport({ ratio: 1 });
+});

@@ -98,13 +98,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.rail, safeArea]}>
       <ScrollView contentContainerStyle={styles.railContent} showsVerticalScrollIndicator={false}>
-        <View role="tablist">{buttons}</View>
-        <IconButton
-          icon="settings"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <View role="tablist" style={styles.railTabs}>
+          {buttons}
+        </View>
       </ScrollView>
+      <IconButton
+        icon="settings"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </View>
   );
 }
@@ -122,10 +124,12 @@ const useStyles = defineStyles(theme => ({
     borderEndColor: theme.line,
     backgroundColor: theme.card,
   },
-  railContent: { flexGrow: 1, justifyContent: 'space-between', paddingVertical: SPACING.sm },
-  tab: { minHeight: 64, alignItems: 'center', gap: SPACING.xxs },
+  railContent: { flexGrow: 1, paddingVertical: SPACING.xs },
+  // The tabs move closer together on a phone in landscape.
+  railTabs: { flexGrow: 1, maxHeight: 340, justifyContent: 'space-evenly' },
+  tab: { minHeight: 52, alignItems: 'center', gap: SPACING.xxs },
   // A long label takes width from its neighbours instead of wrapping.
-  bottomTab: { flexGrow: 1, minWidth: '16%' },
+  bottomTab: { flexGrow: 1, minHeight: 64, minWidth: '16%' },
   capsule: {
     width: 52,
     height: 32,

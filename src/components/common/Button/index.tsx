@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.hero,
     borderWidth: 1,
   },
-  smallTarget: { flexGrow: 1, maxWidth: '100%' },
+  smallTarget: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
   smallCapsule: { minHeight: SIZES.smallControl, paddingHorizontal: SPACING.md, gap: SPACING.xs },
   label: { textAlign: 'center' },
 });
