@@ -42,15 +42,18 @@ function trackService({ state }: Evaluation, name: ServiceName, isRunning: boole
   return wasRunning && !isRunning;
 }
 
-/** A null `arrayStartedAt` waits for the array first. Undefined stops waiting for the service. */
+function removeAwaitedService({ state }: Evaluation, name: DependentService['name']): void {
+  state.awaitedServices = state.awaitedServices?.filter(each => each.name !== name);
+}
+
+/** `arrayStartedAt` is null while the array is still down. */
 function setAwaitedService(
   { state }: Evaluation,
   name: DependentService['name'],
-  arrayStartedAt: number | null | undefined,
+  arrayStartedAt: number | null,
 ): void {
-  const others = (state.awaitedServices ?? []).filter(each => each.name !== name);
-  state.awaitedServices =
-    arrayStartedAt === undefined ? others : [...others, { name, arrayStartedAt }];
+  const others = state.awaitedServices?.filter(each => each.name !== name) ?? [];
+  state.awaitedServices = [...others, { name, arrayStartedAt }];
 }
 
 /** Whether `alert` may be an earlier stage of an array stop that is under way at `now`. */
@@ -91,7 +94,11 @@ function detectServiceFailure(
   }
   const arrayStartedAt = awaited.arrayStartedAt ?? now;
   const isOverdue = !isRunning && hasElapsed(AUTOSTART_PERIOD_MS, arrayStartedAt, now);
-  setAwaitedService(evaluation, name, isRunning || isOverdue ? undefined : arrayStartedAt);
+  if (isRunning || isOverdue) {
+    removeAwaitedService(evaluation, name);
+  } else {
+    setAwaitedService(evaluation, name, arrayStartedAt);
+  }
   return isOverdue;
 }
 
