@@ -1,5 +1,5 @@
 import type { Localizer } from 'src/i18n/localization';
-import { formatKnown } from 'src/i18n/phrases';
+import { describeFigure, formatKnown } from 'src/i18n/phrases';
 import type { DiskSmart, SmartAttribute } from 'src/types/agentRecords';
 import type { Fact, Tile } from 'src/types/presentation';
 
@@ -48,9 +48,9 @@ export function buildWearFacts(
 export function describeAttribute({ t, format }: Localizer, attribute: SmartAttribute) {
   const formatValue = (value: number | null) => formatKnown(value, format.integer) ?? '—';
   return {
-    title: t('common.labelledValue', {
+    title: describeFigure(t, {
       label: attribute.name.replaceAll('_', ' '),
-      value: attribute.rawValue ?? t('common.notReported'),
+      value: attribute.rawValue,
     }),
     hint: t('smart.attributeValues', {
       value: formatValue(attribute.value),

@@ -8,7 +8,7 @@ import {
 } from 'src/components/common/ActionBar/viewModel';
 import type { ListFilter } from 'src/components/common/SearchableList/viewModel';
 import type { Localizer } from 'src/i18n/localization';
-import { formatKnown, joinCaption } from 'src/i18n/phrases';
+import { describeFigure, formatKnown, joinCaption } from 'src/i18n/phrases';
 import type { ServerAction, VmVerb } from 'src/types/actions';
 import type { VmResources } from 'src/types/agentRecords';
 import type { ServerCache } from 'src/types/cache';
@@ -62,7 +62,7 @@ function describeDevices({ t, format }: Localizer, resources: VmResources | unde
   const received = formatKnown(resources?.netRxB, format.size);
   const sent = formatKnown(resources?.netTxB, format.size);
   return joinCaption([
-    diskSize && t('common.labelledValue', { label: t('vms.disk'), value: diskSize }),
+    diskSize && describeFigure(t, { label: t('vms.disk'), value: diskSize }),
     received && sent && t('vms.traffic', { received, sent }),
   ]);
 }
